@@ -1,0 +1,52 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+
+const PARTS = ['app', 'server', 'device', 'bin'];
+const TESTS = ['**/test/**', '**/*.test.js'];
+
+// Imports run one way: `app`, `server` and `device` use `rules`, and `bin` puts them together.
+const zones = ['rules', 'app', 'server', 'device'].map((part) => ({
+  target: `./${part}`,
+  from: PARTS.filter((other) => other !== part).map((other) => `./${other}`),
+}));
+
+export default defineConfig([
+  { ignores: ['app/dist', 'app/.expo', 'app/ios', 'app/android', 'data'] },
+  js.configs.recommended,
+  {
+    plugins: { import: importPlugin },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+  { ignores: ['app/src/**', 'rules/src/**'], languageOptions: { globals: globals.node } },
+  { files: ['e2e/**', 'bench/**', 'scripts/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['app/**'],
+    extends: [expo],
+    // The resolver does not read the `exports` of packages; Metro and Jest fail on a bad path.
+    rules: { 'import/no-unresolved': 'off' },
+  },
+  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['rules/src/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['node:*'] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+          message: 'Rules never read the clock: take the time as an argument.',
+        },
+      ],
+    },
+  },
+]);

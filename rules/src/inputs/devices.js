@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { decimal, text } from './fields.js';
+
+export const MAX_CAPACITY_TPH = 20000;
+const SERIAL_RULE = 'A serial has 4 to 32 letters, digits and inner hyphens, such as CV-0001.';
+const CAPACITY_RULE = 'Capacity must be above 0 and at most 20,000 t/h.';
+
+export const deviceInput = z.object({
+  name: text('Name', { max: 60 }),
+  serial: z
+    .string(SERIAL_RULE)
+    .trim()
+    .regex(/^[A-Za-z0-9][A-Za-z0-9-]{2,30}[A-Za-z0-9]$/, SERIAL_RULE),
+  beltLine: text('Belt line', { min: 0, max: 60 }).optional(),
+  capacityTph: decimal(
+    'Capacity',
+    z.number(CAPACITY_RULE).gt(0, CAPACITY_RULE).lte(MAX_CAPACITY_TPH, CAPACITY_RULE),
+  ),
+  location: text('Location', { min: 0, max: 120 }).optional(),
+});

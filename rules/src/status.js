@@ -1,0 +1,18 @@
+import { SECOND_MS } from './durations.js';
+
+export const STATUSES = ['online', 'disconnected', 'offline'];
+export const ONLINE_FOR_MS = 60 * SECOND_MS;
+export const OFFLINE_AFTER_MS = 300 * SECOND_MS;
+
+/** `lastSeenMs` is null for a device that has never reported. */
+export function statusAt({ lastSeenMs, linkOk }, nowMs) {
+  if (lastSeenMs === null || nowMs - lastSeenMs > OFFLINE_AFTER_MS) return 'offline';
+  if (!linkOk || nowMs - lastSeenMs > ONLINE_FOR_MS) return 'disconnected';
+  return 'online';
+}
+
+/** The last instant at which `status` holds if no sample comes, or null if it holds for good. */
+export function statusHoldsUntil(status, lastSeenMs) {
+  if (status === 'offline') return null;
+  return lastSeenMs + (status === 'online' ? ONLINE_FOR_MS : OFFLINE_AFTER_MS);
+}

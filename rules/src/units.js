@@ -1,0 +1,47 @@
+import Big from 'big.js';
+
+export const UNIT_SYSTEMS = ['metric', 'imperial'];
+
+// `size` is one display unit, measured in the metric unit that storage and JSON use.
+const UNITS = {
+  metric: {
+    mass: { label: 't', size: '1', decimals: 2 },
+    flow: { label: 't/h', size: '1', decimals: 1 },
+    speed: { label: 'm/s', size: '1', decimals: 2 },
+    load: { label: 'kg/m', size: '1', decimals: 1 },
+  },
+  imperial: {
+    mass: { label: 'st', size: '0.90718474', decimals: 2 },
+    flow: { label: 'st/h', size: '0.90718474', decimals: 1 },
+    speed: { label: 'ft/min', size: '0.00508', decimals: 0 },
+    load: { label: 'lb/ft', size: '1.4881639435695538', decimals: 1 },
+  },
+};
+
+/** `quantity` is mass, flow, speed or load. */
+export const unitLabel = (quantity, system) => UNITS[system][quantity].label;
+
+/** A metric value in the display unit, unrounded: for chart axes. */
+export const toDisplay = (value, quantity, system) => value / UNITS[system][quantity].size;
+
+/** A typed display value as the metric number that the API takes. */
+export const toMetric = (value, quantity, system) =>
+  Big(value).times(UNITS[system][quantity].size).toNumber();
+
+/** A metric value in the display unit, rounded half up, without grouping: `1234.50`. */
+export function plainNumber(value, quantity, system = 'metric') {
+  const { size, decimals } = UNITS[system][quantity];
+  const converted = size === '1' ? Big(value) : Big(value).div(size);
+  // Rounding before printing turns -0.001 into 0.00, where toFixed alone gives -0.00.
+  return converted.round(decimals, Big.roundHalfUp).toFixed(decimals);
+}
+
+/** The same for people: `1,234.50`. */
+export const groupedNumber = (value, quantity, system) =>
+  plainNumber(value, quantity, system).replace(/\d+/, (whole) =>
+    whole.replace(/\B(?=(\d{3})+$)/g, ','),
+  );
+
+/** `1,234.50 t` */
+export const withUnit = (value, quantity, system) =>
+  `${groupedNumber(value, quantity, system)} ${unitLabel(quantity, system)}`;
