@@ -16,3 +16,11 @@ export function statusHoldsUntil(status, lastSeenMs) {
   if (status === 'offline') return null;
   return lastSeenMs + (status === 'online' ? ONLINE_FOR_MS : OFFLINE_AFTER_MS);
 }
+
+/** The changes `{ from, to, atMs }` that silence has brought since `status` was last judged. */
+export function lapses({ status, lastSeenMs }, nowMs) {
+  const atMs = statusHoldsUntil(status, lastSeenMs);
+  if (atMs === null || nowMs <= atMs) return [];
+  const to = status === 'online' ? 'disconnected' : 'offline';
+  return [{ from: status, to, atMs }, ...lapses({ status: to, lastSeenMs }, nowMs)];
+}

@@ -1,0 +1,15 @@
+import { stopOnSignal } from '../stop-on-signal.js';
+import { WEB_DIR } from '../web-dir.js';
+
+export function serveCommand(program) {
+  program
+    .command('serve', { isDefault: true })
+    .description('serve the API and the web app')
+    .action(async () => {
+      const { readSettings } = await import('../../server/settings.js');
+      const { startServer } = await import('../../server/start.js');
+      const { url, stop } = await startServer({ ...readSettings(process.env), webDir: WEB_DIR });
+      stopOnSignal(stop);
+      console.log(`Conveyor Monitoring is at ${url}`);
+    });
+}

@@ -1,0 +1,22 @@
+import { MINUTE_MS } from '@conveyor-monitoring/rules/durations';
+import { offsetMs } from '@conveyor-monitoring/rules/zones';
+
+export const presentUser = (user) => ({
+  id: user.id,
+  plantId: user.plantId,
+  displayName: user.displayName,
+  email: user.email,
+  contactEmail: user.contactEmail,
+  role: user.role,
+  active: user.active,
+  units: user.units,
+  pushPrefs: user.pushPrefs,
+  pushTokens: user.pushTokens,
+});
+
+export const presentPlant = ({ id, name, timeZone }, nowMs) => ({
+  id,
+  name,
+  timeZone,
+  utcOffsetMinutes: offsetMs(timeZone, nowMs) / MINUTE_MS,
+});

@@ -1,0 +1,62 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import jwt from '@fastify/jwt';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { signingKey } from './accounts/sessions.js';
+import { problems } from './errors.js';
+import { deviceFeatures, userFeatures } from './features.js';
+import { guardRoutes } from './http/access.js';
+import { replyToError } from './http/replies-to-errors.js';
+import { webApp } from './http/web-app.js';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+/**
+ * Builds the whole server without listening. `clock.now()` gives milliseconds since 1970, and is
+ * the only time that the server knows. Routes reach all four parts as `app.db`, `app.clock` and so on.
+ */
+export async function buildServer({ db, clock, mailer, settings }) {
+  const app = Fastify({
+    logger: { level: 'warn' },
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustProxy,
+    exposeHeadRoutes: false,
+    frameworkErrors: replyToError,
+  });
+  app.decorate('db', db).decorate('clock', clock).decorate('mailer', mailer);
+  app.decorate('settings', settings).decorate('signingKey', await signingKey(db));
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(replyToError);
+  app.setNotFoundHandler(async () => {
+    throw problems.notFound('This address');
+  });
+
+  await app.register(jwt, { secret: app.signingKey });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      info: { title: 'Conveyor Monitoring', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  // Any origin may call, since no request is trusted for its cookies.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['x-user-role', 'content-disposition'],
+    maxAge: 7200,
+  });
+  guardRoutes(app);
+
+  for (const feature of deviceFeatures) await app.register(feature);
+  await app.register(async (forPeople) => {
+    await forPeople.register(compress, { encodings: ['gzip'], globalDecompression: false });
+    for (const feature of userFeatures) await forPeople.register(feature);
+    if (settings.webDir) await forPeople.register(webApp, { webDir: settings.webDir });
+  });
+  return app;
+}

@@ -1,0 +1,31 @@
+import { LRUCache } from 'lru-cache';
+import { problems } from '../errors.js';
+import { hashSecret } from '../secrets.js';
+
+const REMEMBERED_SECRETS = 20_000;
+
+/**
+ * Finds the `{ key, secretHash }` of the device that a secret was issued to. Answers are
+ * remembered, so whoever acts on one must pass the device's row to `isStillDevice`.
+ */
+export function deviceIdentifier(db) {
+  const known = new LRUCache({ max: REMEMBERED_SECRETS });
+  return async (secret) => {
+    const secretHash = hashSecret(secret);
+    const device =
+      known.get(secretHash) ??
+      (await db
+        .selectFrom('devices')
+        .select(['key', 'secretHash'])
+        .where('secretHash', '=', secretHash)
+        .where('retired', '=', false)
+        .executeTakeFirst());
+    if (!device) throw problems.unknownDevice();
+    known.set(secretHash, device);
+    return device;
+  };
+}
+
+/** False once the secret that the caller showed has been replaced, or its device retired. */
+export const isStillDevice = (caller, device) =>
+  device.secretHash === caller.secretHash && !device.retired;

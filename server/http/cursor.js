@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+/** A position in a list, as whole numbers joined by `_`. Callers treat it as opaque. */
+export const cursorOf = (...numbers) => numbers.join('_');
+
+/** The query field that takes a cursor of `length` numbers back. */
+export const cursorInput = (length) =>
+  z
+    .string()
+    .regex(
+      new RegExp(`^\\d{1,15}(_\\d{1,15}){${length - 1}}$`),
+      'This is not a cursor of this list.',
+    )
+    .transform((cursor) => cursor.split('_').map(Number));
+
+export const limitInput = z.coerce
+  .number('The limit must be a whole number from 1 to 200.')
+  .int()
+  .min(1)
+  .max(200)
+  .default(50);
+
+/** `rows` were fetched with `limit + 1`, so that the last page says that it is the last. */
+export function pageOf(rows, limit, { present, cursor }) {
+  const items = rows.slice(0, limit);
+  return { items: items.map(present), next: rows.length > limit ? cursor(items.at(-1)) : null };
+}

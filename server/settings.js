@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+const schema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('./data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  SMTP_URL: z
+    .string()
+    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+    .optional(),
+  MAIL_FROM: z.string().optional(),
+  SIGNUP: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['open', 'closed']))
+    .default('open'),
+  TRUST_PROXY: z.string().optional(),
+});
+
+/** Checks the settings in an environment. A blank one counts as not set. */
+export function readSettings(environment) {
+  const given = Object.entries(environment)
+    .map(([name, value]) => [name, value.trim()])
+    .filter(([, value]) => value !== '');
+  const { data, error } = schema.safeParse(Object.fromEntries(given));
+  if (error) {
+    const faults = error.issues.map(({ path, message }) => `The setting ${path}: ${message}`);
+    throw new Error(faults.join('\n'));
+  }
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: data.DATA_DIR,
+    databaseUrl: data.DATABASE_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    signup: data.SIGNUP,
+    trustProxy: data.TRUST_PROXY,
+  };
+}
