@@ -1,0 +1,69 @@
+// A command moves machinery, so it is never tried twice. It enters the journal, with the result
+// that a crash would leave true, before it is touched; its result is offered until the server has it.
+import { beltState } from '@conveyor-monitoring/rules/belt';
+import { DAY_MS } from '@conveyor-monitoring/rules/durations';
+
+const INTERRUPTED =
+  'The gateway stopped while carrying this out and will not repeat it. Check the scale.';
+const NOT_JOURNALLED = 'Not carried out: the gateway cannot write to its disk.';
+const MESSAGE_LENGTH = 200;
+
+/** Why a command was not carried out, in words for whoever asked for it. */
+export class CommandFailure extends Error {}
+
+/** Zeroing a loaded or standing belt would spoil every later reading. */
+export function requireRunningEmpty(reading, capacityTph) {
+  const state = beltState({ ...reading, capacityTph });
+  if (state === 'empty') return;
+  const now = state === 'stopped' ? 'is stopped' : `carries ${reading.flowTph.toFixed(1)} t/h`;
+  throw new CommandFailure(`A zero calibration needs the belt running empty, and it ${now}.`);
+}
+
+/**
+ * `journal` is a Map, or its like on disk, whose `set` gives false when it could not write.
+ * `carryOut(command, capacityTph)` gives a message or throws a CommandFailure.
+ */
+export function createCommandDesk({ uplink, journal, carryOut, log }) {
+  async function attempt(command, capacityTph) {
+    try {
+      if (command.msLeft() <= 0) throw new CommandFailure('Not carried out: it came too late.');
+      return { ok: true, message: await carryOut(command, capacityTph) };
+    } catch (error) {
+      if (!(error instanceof CommandFailure)) throw error;
+      return { ok: false, message: error.message.slice(0, MESSAGE_LENGTH) };
+    }
+  }
+
+  async function run(command, capacityTph) {
+    const { id, type, expiresMs } = command;
+    if (!(await journal.set(id, { ok: false, message: INTERRUPTED, expiresMs }))) {
+      return deliver(id, { ok: false, message: NOT_JOURNALLED });
+    }
+    const result = await attempt(command, capacityTph);
+    await journal.set(id, { ...result, expiresMs });
+    log(`${type} ${result.ok ? 'done' : 'failed'}: ${result.message}`);
+  }
+
+  async function deliver(id, result) {
+    try {
+      await uplink.postResult(id, result);
+    } catch (error) {
+      // A refusal, as of a late result, is the server's last word.
+      if (error.kind !== 'refused') throw error;
+      log(error.message);
+    }
+  }
+
+  /** Takes a reply of `uplink.fetchCommands`. */
+  return async function settle({ commands, capacityTph, serverMs }) {
+    for (const command of commands) {
+      if (!(await journal.has(command.id))) await run(command, capacityTph);
+    }
+    for (const [id, entry] of await journal.entries()) {
+      if (!entry.delivered) {
+        await deliver(id, entry);
+        await journal.set(id, { ...entry, delivered: true });
+      } else if (serverMs > entry.expiresMs + DAY_MS) await journal.delete(id);
+    }
+  };
+}

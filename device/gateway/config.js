@@ -1,0 +1,70 @@
+import { readFile } from 'node:fs/promises';
+import { dirname, resolve } from 'node:path';
+import { isAlias, isMap, isSeq, LineCounter, parseDocument } from 'yaml';
+import { configSchema } from './config-schema.js';
+
+/** Where `path` is written, or its nearest parent if it is missing. */
+function locate(document, path) {
+  let node = document.contents;
+  let offset = node?.range[0] ?? 0;
+  for (const step of path) {
+    if (isAlias(node)) node = node.resolve(document);
+    const pair = isMap(node) && node.items.find(({ key }) => String(key) === step);
+    const found = pair ? pair.key : isSeq(node) && node.items[step];
+    if (!found) break;
+    offset = found.range[0];
+    node = pair ? pair.value : found;
+  }
+  return offset;
+}
+
+function mistakesIn(document, issues) {
+  return issues.flatMap((issue) => {
+    const paths = issue.keys?.map((key) => [...issue.path, key]) ?? [issue.path];
+    return paths.map((path) => {
+      const setting = path.findLast((step) => typeof step === 'string');
+      const missing = issue.input === undefined && issue.code !== 'custom' ? ' is missing' : '';
+      // Inside { }, YAML cuts 0,001 at the comma and takes 001 for the name of a setting.
+      const message = /^\d+$/.test(setting)
+        ? 'Write a number with a decimal point and no comma.'
+        : `${setting ? `${setting}${missing}: ` : ''}${issue.message}`;
+      return { offset: locate(document, path), message };
+    });
+  });
+}
+
+/** The settings in `file`, with defaults. Every mistake is named as `file:line:column`. */
+export async function loadConfig(file) {
+  const source = await readFile(file, 'utf8').catch((error) => {
+    throw new Error(`Cannot read ${file} (${error.code}).`);
+  });
+  if (source.includes('\0')) throw new Error(`${file} is not UTF-8 text. Save it as UTF-8.`);
+
+  const lineCounter = new LineCounter();
+  const refusal = (mistakes) => {
+    const lines = mistakes
+      .toSorted((a, b) => a.offset - b.offset)
+      .map(({ offset, message }) => {
+        const { line, col } = lineCounter.linePos(offset);
+        return `${file}:${line}:${col}: ${message}`;
+      });
+    return new Error([...new Set(lines)].join('\n'));
+  };
+
+  // Text pasted from a web page or a manual brings no-break spaces, which YAML takes for letters.
+  const text = source.replaceAll('\u00a0', ' ').replace(/\r\n?/g, '\n');
+  const document = parseDocument(text, { lineCounter, merge: true, prettyErrors: false });
+  // One slip of indentation sets off many errors, of which the first is the cause.
+  const [slip] = document.errors;
+  if (slip) throw refusal([{ offset: slip.pos[0], message: `Not valid YAML: ${slip.message}.` }]);
+
+  let settings;
+  try {
+    settings = document.toJS({ maxAliasCount: 10000 });
+  } catch (error) {
+    throw new Error(`${file}: ${error.message}`);
+  }
+  const { data, error } = configSchema.safeParse(settings, { reportInput: true });
+  if (error) throw refusal(mistakesIn(document, error.issues));
+  return { ...data, spool: resolve(dirname(file), data.spool) };
+}

@@ -1,0 +1,55 @@
+// Takes one scale's readings from the spool to the server. A reading leaves the disk only once the
+// server has answered for it; sent twice, it is a harmless duplicate.
+import { SECOND_MS } from '@conveyor-monitoring/rules/durations';
+import { createTrouble } from '../trouble.js';
+
+// About 250 kB, which passes a proxy's usual 1 MB limit and a slow mobile link.
+const BATCH_SIZE = 2000;
+// The server refuses a sample from 60 s ahead, so one that is nearly so waits its time.
+const AHEAD_MS = 30 * SECOND_MS;
+const SERVER_BEHIND =
+  "The server's clock is behind readings already taken. They wait on disk until it catches up.";
+
+export function createForwarder({ queue, clock, uplink, log }) {
+  const refusals = createTrouble(log);
+  const waiting = createTrouble(log, { overMessage: "The server's clock has caught up." });
+  // Everything up to this key has been sent. LevelDB is slow to step over deleted records.
+  let sentUpTo = '';
+  let backlogCount = 0;
+
+  const isDue = ([, entry]) => clock.instantOf(entry) <= clock.nowMs() + AHEAD_MS;
+  const sampleOf = ([, entry]) => ({
+    ts: new Date(clock.instantOf(entry)).toISOString(),
+    ...entry.reading,
+    linkOk: entry.reading !== null,
+  });
+
+  async function send(stored) {
+    const { rejected } = await uplink.postSamples(stored.map(sampleOf));
+    if (rejected.length) refusals.report(`The server refused a reading: ${rejected[0].message}`);
+    else refusals.clear();
+    await queue.remove(stored.map(([key]) => key));
+  }
+
+  return {
+    async sendLive(live) {
+      if (!isDue(live)) return waiting.report(SERVER_BEHIND);
+      waiting.clear();
+      await send([live]);
+    },
+
+    /** Sends one batch of what is older than `live`, and says whether more may be waiting. */
+    async sendBacklog([liveKey]) {
+      const batch = (await queue.between(sentUpTo, liveKey, BATCH_SIZE)).filter(isDue);
+      if (batch.length > 0) {
+        await send(batch);
+        [sentUpTo] = batch.at(-1);
+        backlogCount += batch.length;
+      }
+      if (batch.length === BATCH_SIZE) return true;
+      if (backlogCount > 1) log(`Sent ${backlogCount} readings from the spool.`);
+      backlogCount = 0;
+      return false;
+    },
+  };
+}

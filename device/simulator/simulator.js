@@ -1,0 +1,64 @@
+import { CommandFailure, createCommandDesk, requireRunningEmpty } from '../command-desk.js';
+import { pause, repeat } from '../loop.js';
+import { createTrouble } from '../trouble.js';
+import { createUplink, UplinkError } from '../uplink.js';
+
+const ACTIONS = {
+  zero_calibration(belt, { capacityTph }) {
+    requireRunningEmpty(belt.reading(), capacityTph);
+    return 'The scale has started its zero calibration.';
+  },
+  reset_totalizer(belt) {
+    belt.resetTotalizer();
+    return 'The totalizer was reset.';
+  },
+  restart_gateway: () => 'The gateway has restarted.',
+  set_speed_alarm: (belt, { value }) => `The speed alarm limit is ${value} m/s.`,
+};
+
+/**
+ * Plays one device until `signal` aborts, and rejects if the server refuses its secret.
+ * `beltFor({capacityTph, startMs})` is called once the server has said what the device is.
+ * `onCommand` is `obey`, `fail` or `ignore`. Samples carry the server's time, not this machine's.
+ */
+export async function runSimulator(options) {
+  const { server, secret, everyMs, beltFor, onCommand = 'obey', onSample, log, signal } = options;
+  const uplink = createUplink({ server, secret, signal });
+  const trouble = createTrouble(log, { overMessage: 'The server answers again.' });
+  let belt;
+  let lastMs = 0;
+
+  function carryOut({ type, value }, capacityTph) {
+    if (onCommand === 'fail') throw new CommandFailure('The simulator was told to fail commands.');
+    if (!Object.hasOwn(ACTIONS, type)) throw new CommandFailure(`Unknown command ${type}.`);
+    return ACTIONS[type](belt, { value, capacityTph });
+  }
+  const settle = createCommandDesk({ uplink, journal: new Map(), carryOut, log });
+
+  async function exchange() {
+    const orders = await uplink.fetchCommands();
+    belt ??= await beltFor({ capacityTph: orders.capacityTph, startMs: orders.serverMs });
+    lastMs = Math.max(orders.serverMs, lastMs + 1);
+    if (!belt.sampleAt(lastMs)) return;
+    if (onCommand !== 'ignore') await settle(orders);
+    // Taken after the commands, so that a reset shows at once.
+    const sample = belt.sampleAt(lastMs);
+    await onSample?.(sample);
+    const { rejected } = await uplink.postSamples([sample]);
+    for (const { message } of rejected) log(`The server refused a sample: ${message}`);
+  }
+
+  async function tick() {
+    try {
+      await exchange();
+      trouble.clear();
+    } catch (error) {
+      if (signal.aborted) return;
+      if (!(error instanceof UplinkError) || error.kind === 'unauthorized') throw error;
+      trouble.report(`${error.message} Trying again.`);
+      await pause(error.pauseMs, signal);
+    }
+  }
+
+  await repeat(tick, { everyMs, signal });
+}

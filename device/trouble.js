@@ -1,0 +1,14 @@
+/** Logs a lasting fault when it starts, changes and ends, and not at every try. */
+export function createTrouble(log, { overMessage } = {}) {
+  let current = null;
+  return {
+    report(message) {
+      if (message !== current) log(message);
+      current = message;
+    },
+    clear() {
+      if (current && overMessage) log(overMessage);
+      current = null;
+    },
+  };
+}
