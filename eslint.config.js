@@ -17,7 +17,7 @@ export default defineConfig([
   { ignores: ['app/dist', 'app/.expo', 'app/ios', 'app/android', 'data'] },
   js.configs.recommended,
   {
-    plugins: { import: importPlugin },
+    plugins: importPlugin.flatConfigs.recommended.plugins,
     rules: {
       eqeqeq: ['error', 'smart'],
       'prefer-const': 'error',

@@ -1,0 +1,26 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { ThemeProvider } from './src/components/ThemeProvider';
+import { useStartUp } from './src/hooks/useStartUp';
+import { RootNavigator } from './src/navigation/RootNavigator';
+
+SplashScreen.preventAutoHideAsync();
+
+export function App() {
+  if (!useStartUp()) return null;
+  return (
+    <GestureHandlerRootView onLayout={SplashScreen.hide}>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <StatusBar style="auto" />
+          <ErrorBoundary>
+            <RootNavigator />
+          </ErrorBoundary>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,26 @@
+const APP_ID = 'org.conveyormonitoring.app';
+
+module.exports = {
+  name: 'Conveyor Monitoring',
+  slug: 'conveyor-monitoring',
+  version: require('./package.json').version,
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      // A plant's server often has no certificate, and its name is not known when the app is built.
+      // iOS ignores this key if NSAllowsLocalNetworking stands beside it.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+      NSLocalNetworkUsageDescription: "The app reads your belts from the plant's own server.",
+    },
+  },
+  android: {
+    package: APP_ID,
+    // Sign-in tokens are in the app's storage, which must stay on this phone.
+    allowBackup: false,
+  },
+  web: { output: 'single' },
+  plugins: [['expo-build-properties', { android: { usesCleartextTraffic: true } }]],
+  extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
+};

@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+import {
+  ActivityIndicator,
+  Button as PaperButton,
+  IconButton as PaperIconButton,
+  useTheme,
+} from 'react-native-paper';
+import { RADIUS, SPACE, TOUCH_SIZE } from '../constants/theme';
+
+const spinner = ({ size, color }) => <ActivityIndicator aria-hidden size={size} color={color} />;
+
+/** `mode` is contained, outlined or text. A `busy` button spins and takes no taps. */
+export function Button({
+  label,
+  mode = 'contained',
+  danger,
+  busy,
+  icon,
+  onPress,
+  style,
+  ...props
+}) {
+  const { tones, colors } = useTheme();
+  const tone = danger ? tones.error : tones.primary;
+  const filled = mode === 'contained';
+  return (
+    <PaperButton
+      {...props}
+      mode={mode}
+      icon={busy ? spinner : icon}
+      onPress={() => busy || onPress()}
+      buttonColor={filled ? tone.main : undefined}
+      textColor={filled ? colors.onPrimary : tone.text}
+      style={[styles.button, style]}
+      contentStyle={styles.content}
+      labelStyle={!icon && !busy && styles.label}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+export function IconButton({ label, tone, onPress, ...props }) {
+  const { tones, colors } = useTheme();
+  return (
+    <PaperIconButton
+      {...props}
+      accessibilityLabel={label}
+      iconColor={tone ? tones[tone].text : colors.onSurface}
+      onPress={() => onPress()}
+      style={styles.icon}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: RADIUS.card },
+  content: { minHeight: TOUCH_SIZE + SPACE.xs },
+  label: { marginHorizontal: SPACE.md },
+  icon: { margin: 0, width: TOUCH_SIZE, height: TOUCH_SIZE, borderRadius: TOUCH_SIZE / 2 },
+});

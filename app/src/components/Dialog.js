@@ -1,0 +1,51 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACE } from '../constants/theme';
+import { Row } from './Row';
+import { Text } from './Text';
+
+/** Open for as long as it is rendered. `onClose` answers the backdrop, Back and Escape. */
+export function Dialog({ title, message, buttons, onClose, children }) {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      isVisible
+      avoidKeyboard
+      aria-label={title}
+      animationIn="fadeIn"
+      animationInTiming={150}
+      backdropOpacity={0.5}
+      backdropTransitionInTiming={150}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      style={styles.modal}
+    >
+      <View style={[styles.sheet, { backgroundColor: colors.surfaceVariant }]}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Text variant="titleLarge" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {message ? <Text variant="bodyLarge">{message}</Text> : null}
+          {children}
+          <Row wrap style={styles.buttons}>
+            {buttons}
+          </Row>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: SPACE.md },
+  sheet: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    borderRadius: RADIUS.card,
+  },
+  content: { padding: SPACE.lg, gap: SPACE.md },
+  buttons: { justifyContent: 'flex-end', marginTop: SPACE.sm },
+});

@@ -1,0 +1,48 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../constants/theme';
+import { t } from '../i18n';
+import { confirm } from '../stores/overlays';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Row } from './Row';
+
+/** A form's error and its two buttons. It also asks before unsaved input is left behind. */
+export function FormFooter({ form, label = t.common.save, danger, disabled }) {
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const mayLeave = form.isFinishing() || (await confirm({ ...t.common.discard, danger: true }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return (
+    <View style={styles.footer}>
+      {form.message && <Banner tone="error" message={form.message} />}
+      <Row wrap>
+        <Button
+          mode="outlined"
+          label={t.common.cancel}
+          onPress={navigation.goBack}
+          style={styles.cancel}
+        />
+        <Button
+          label={label}
+          danger={danger}
+          busy={form.busy}
+          disabled={disabled || form.offline}
+          onPress={form.submit}
+          style={styles.submit}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACE.sm },
+  cancel: { flexGrow: 1 },
+  submit: { flexGrow: 3 },
+});

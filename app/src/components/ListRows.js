@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { Switch, useTheme } from 'react-native-paper';
+import { RADIUS, SPACE, TOUCH_SIZE } from '../constants/theme';
+import { bindable } from './fields/bindable';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+function Words({ icon, label, hint, tone }) {
+  return (
+    <>
+      {icon && <Icon name={icon} tone={tone ?? 'primary'} size={22} />}
+      <View style={styles.words}>
+        <Text variant="bodyLarge" tone={tone}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text variant="bodySmall" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+/** A row of a card that leads somewhere. `aside` stands before its chevron. */
+export function LinkRow({ onPress, disabled, aside, ...words }) {
+  return (
+    <Touchable onPress={() => onPress()} disabled={disabled} style={styles.row}>
+      <Words {...words} tone={disabled ? 'muted' : words.tone} />
+      {aside}
+      <Icon name="chevron-right" size={22} />
+    </Touchable>
+  );
+}
+
+export const SwitchRow = bindable(function SwitchRow({ value, onChange, disabled, ...words }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <Words {...words} />
+      <Switch
+        aria-label={words.label}
+        color={colors.primary}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        hitSlop={SPACE.md}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The margins take up the card's own gap, so that rows sit as a list and light up edge to edge.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: TOUCH_SIZE + SPACE.sm,
+    margin: -SPACE.sm,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.field,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../constants/theme';
+import { useUnits } from '../hooks/useUnits';
+import { t } from '../i18n';
+import { Text } from './Text';
+
+const VARIANTS = { small: 'titleMedium', medium: 'titleLarge', large: 'headlineMedium' };
+
+/**
+ * A number over its label. With a `quantity`, `value` is metric and shows in the user's units;
+ * without one it shows as given, with `unit`.
+ */
+export function Metric({ label, value, quantity, unit, size = 'medium', tone, style }) {
+  const units = useUnits();
+  const number = quantity ? units.number(value, quantity) : (value ?? t.common.noValue);
+  const suffix = quantity ? units.label(quantity) : unit;
+  return (
+    <View style={style}>
+      <Text variant={VARIANTS[size]} tone={tone} numeric>
+        {number}
+        {suffix && value != null ? (
+          <Text variant="bodySmall" tone="muted" style={styles.unit}>{` ${suffix}`}</Text>
+        ) : null}
+      </Text>
+      <Text variant="bodySmall" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Even columns that keep still as values change. One too long for its column moves down a line. */
+export function MetricGrid({ columns = 2, children }) {
+  const column = { minWidth: `${Math.floor(100 / columns)}%` };
+  return (
+    <View style={styles.grid}>
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.cell, column]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A nested line height would replace the number's on a phone.
+  unit: { lineHeight: undefined },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md, marginRight: -SPACE.sm },
+  cell: { maxWidth: '100%', paddingRight: SPACE.sm },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { MAX_CONTENT_WIDTH, RADIUS } from '../constants/theme';
+import { useOverlays } from '../stores/overlays';
+import { Question } from './Question';
+
+const NOTICE_MS = 5000;
+const dismiss = () => useOverlays.setState({ notice: null });
+
+/** Draws what `confirm` and `toast` ask for, over whichever screen is open. */
+export function Overlays() {
+  const { question, notice } = useOverlays();
+  return (
+    <>
+      {question && <Question key={question.id} {...question} />}
+      {notice && (
+        <Snackbar
+          key={notice.id}
+          visible
+          duration={NOTICE_MS}
+          action={notice.action}
+          onDismiss={dismiss}
+          wrapperStyle={styles.wrapper}
+          style={styles.notice}
+        >
+          {notice.message}
+        </Snackbar>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clear of the tab bar and of a form's buttons.
+  wrapper: { bottom: 64, maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  notice: { borderRadius: RADIUS.card },
+});

@@ -1,0 +1,75 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useContext, useEffect, useState } from 'react';
+import { Animated, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { FAB, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../constants/theme';
+import { ConnectionBanner } from './ConnectionBanner';
+import { Header } from './Header';
+
+const EASE_IN = { toValue: 1, duration: 150, useNativeDriver: Platform.OS !== 'web' };
+const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+
+function AddButton({ label, icon = 'plus', disabled, onPress }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[frameStyles.column, styles.addAnchor]}>
+      <FAB
+        icon={icon}
+        accessibilityLabel={label}
+        disabled={disabled}
+        onPress={() => onPress()}
+        color={disabled ? undefined : colors.onPrimary}
+        style={[styles.add, !disabled && { backgroundColor: colors.primary }]}
+      />
+    </View>
+  );
+}
+
+/** What `Screen` and `ListScreen` share: all that stays put while their content scrolls. */
+export function ScreenFrame({ title, subtitle, action, query, add, footer, banner, children }) {
+  const { gradient } = useTheme();
+  const insets = useSafeAreaInsets();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const [opacity] = useState(() => new Animated.Value(0));
+  useEffect(() => Animated.timing(opacity, EASE_IN).start(), [opacity]);
+
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: aboveTabs ? 0 : insets.bottom,
+  };
+  return (
+    <LinearGradient colors={gradient} {...DIAGONAL} style={styles.fill}>
+      {/* Android draws edge to edge, so it no longer shrinks the window for the keyboard either. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.fill, safeArea]}>
+          <View style={frameStyles.column}>
+            {title ? <Header title={title} subtitle={subtitle} action={action} /> : null}
+            {banner !== false && <ConnectionBanner query={query} style={styles.banner} />}
+          </View>
+          <Animated.View style={[styles.fill, { opacity }]}>{children}</Animated.View>
+          {add && <AddButton {...add} />}
+          {footer && <View style={[frameStyles.column, styles.footer]}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+export const frameStyles = StyleSheet.create({
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  content: { flexGrow: 1, padding: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.md },
+  clearOfAdd: { paddingBottom: 88 },
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  banner: { marginHorizontal: SPACE.md, marginBottom: SPACE.sm },
+  footer: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  // As tall as the button, since Android sends no touch to a child outside its parent.
+  addAnchor: { height: 72, marginTop: -72, pointerEvents: 'box-none' },
+  add: { position: 'absolute', right: SPACE.md, top: 0, borderRadius: RADIUS.round },
+});

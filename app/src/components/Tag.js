@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { BELT_LOOK, STATUS_LOOK } from '../constants/states';
+import { RADIUS, SPACE } from '../constants/theme';
+import { t } from '../i18n';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+/** A state as an icon and a word in a tone. A `bare` one has no pill behind it. */
+export function Tag({ label, icon, tone = 'muted', bare }) {
+  const { tones } = useTheme();
+  return (
+    <Row gap="xs" style={!bare && [styles.pill, { backgroundColor: tones[tone].container }]}>
+      {icon && <Icon name={icon} tone={tone} size={bare ? 18 : 14} />}
+      <Text variant={bare ? 'titleSmall' : 'labelMedium'} tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+export const StatusChip = ({ status }) => (
+  <Tag {...STATUS_LOOK[status]} label={t.common.status[status]} />
+);
+
+export function BeltStateBadge({ state, muted }) {
+  const { icon, tone } = BELT_LOOK[state];
+  return <Tag bare icon={icon} tone={muted ? 'muted' : tone} label={t.common.belt[state]} />;
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: RADIUS.round, paddingVertical: SPACE.xs, paddingHorizontal: SPACE.sm },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,82 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { bindable } from './bindable';
+import { FieldFrame } from './FieldFrame';
+
+function Chip({ option: { label, icon, spoken }, chosen, fill, ...touchable }) {
+  const { colors, tones } = useTheme();
+  const look = chosen
+    ? { backgroundColor: tones.primary.container, borderColor: colors.primary }
+    : { backgroundColor: colors.surface, borderColor: colors.outline };
+  const tone = chosen ? 'primary' : 'muted';
+  return (
+    <Touchable
+      {...touchable}
+      aria-checked={chosen}
+      aria-label={spoken ?? label}
+      style={[styles.chip, look, fill && styles.fill]}
+    >
+      {icon && <Icon name={icon} tone={tone} size={18} />}
+      <Text variant="titleSmall" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/**
+ * One of `options` (`{ value, label, icon?, spoken? }`), or with `multiple` an array of them.
+ * `fill` stretches short chips across the row. `hideLabel` keeps the label for screen readers only.
+ */
+export const ChoiceChips = bindable(function ChoiceChips(props) {
+  const { options, value, onChange, multiple, fill, disabled, label, hideLabel, ...frame } = props;
+  const isChosen = (option) => (multiple ? value.includes(option.value) : value === option.value);
+  const toggled = (option) =>
+    isChosen(option) ? value.filter((each) => each !== option.value) : [...value, option.value];
+  return (
+    <FieldFrame {...frame} label={hideLabel ? null : label}>
+      <Row
+        wrap
+        style={fill && styles.tight}
+        role={multiple ? 'group' : 'radiogroup'}
+        aria-label={label}
+      >
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role={multiple ? 'checkbox' : 'radio'}
+            option={option}
+            chosen={isChosen(option)}
+            fill={fill}
+            disabled={disabled}
+            onPress={() => onChange(multiple ? toggled(option) : option.value)}
+          />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+});
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+  },
+  // Seven chips of a thumb's width just fit across a common phone.
+  tight: { gap: 2 },
+  fill: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  label: { flexShrink: 1 },
+});

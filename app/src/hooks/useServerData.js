@@ -1,0 +1,89 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { POLL_MS } from '../constants/timing';
+import { api } from '../services/api';
+import { cached, remember, restore, useCache } from '../stores/cache';
+import { nextOrder, useConnection, useOffline } from '../stores/connection';
+import { serverNowMs } from '../stores/session';
+import { useOnScreen } from './useOnScreen';
+
+const loadOnce = ({ get }) => get();
+
+/** Fetches now, then every `pollMs` from start to start, with never two requests under way. */
+function startPolling(key, { pollMs, persist, load }, onSettled) {
+  const [path, params] = JSON.parse(key);
+  let request;
+  let timer;
+
+  async function fetchNow({ routine = false } = {}) {
+    clearTimeout(timer);
+    request?.abort();
+    request = new AbortController();
+    const { signal } = request;
+    const [order, startedMs] = [nextOrder(), Date.now()];
+    const get = (more) => api.get(path, { ...params, ...more }, signal);
+    try {
+      const data = await load({ get, routine, known: () => cached(key)?.data });
+      remember(key, { data, updatedAtMs: serverNowMs(), order }, { persist });
+      onSettled(null);
+    } catch (failure) {
+      if (failure.kind === 'cancelled') return;
+      onSettled(failure);
+    }
+    if (!pollMs || signal.aborted) return;
+    const waitMs = Math.min(pollMs, startedMs + pollMs - Date.now());
+    timer = setTimeout(() => fetchNow({ routine: true }), waitMs);
+  }
+
+  fetchNow();
+  return {
+    fetchNow,
+    stop() {
+      clearTimeout(timer);
+      request.abort();
+    },
+  };
+}
+
+/**
+ * What the server has at `path`, kept fresh while the screen is in view. A null path asks nothing.
+ * - `pollMs`: 0 fetches only on focus, foreground, reconnect and after a save
+ * - `persist`: keep the reply for a cold start without a network
+ * - `keepPrevious`: go on showing the old data while new `params` load
+ * - `load`: for a value that takes several requests; must not change between renders
+ */
+export function useServerData(path, options = {}) {
+  const { params, pollMs = POLL_MS, persist = false, keepPrevious, load = loadOnce } = options;
+  const key = path ? JSON.stringify([path, params ?? {}]) : null;
+  const onScreen = useOnScreen();
+  const offline = useOffline();
+  const refreshes = useConnection((connection) => connection.refreshes);
+  const entry = useCache(({ entries }) => entries.get(key));
+  const [failed, setFailed] = useState(null);
+  const [last, setLast] = useState(null);
+  const polling = useRef(null);
+
+  useEffect(() => {
+    if (!key || !onScreen) return undefined;
+    if (persist) restore(key);
+    const onSettled = (failure) => setFailed(failure && { key, failure });
+    polling.current = startPolling(key, { pollMs, persist, load }, onSettled);
+    return () => {
+      polling.current.stop();
+      polling.current = null;
+    };
+  }, [key, onScreen, refreshes, pollMs, persist, load]);
+
+  if (keepPrevious && entry && entry !== last) setLast(entry);
+  const failure = failed?.key === key ? failed.failure : null;
+  const shown = entry ?? (key && !failure ? last : null);
+
+  return {
+    key,
+    data: shown?.data,
+    updatedAtMs: shown?.updatedAtMs,
+    failure,
+    loading: Boolean(key) && !entry && !failure,
+    stale: Boolean(shown) && (offline || Boolean(failure)),
+    refresh: useCallback(async () => polling.current?.fetchNow(), []),
+  };
+}

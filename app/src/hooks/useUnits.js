@@ -1,0 +1,27 @@
+import {
+  groupedNumber,
+  toDisplay,
+  toMetric,
+  unitLabel,
+  withUnit,
+} from '@conveyor-monitoring/rules/units';
+import { useMemo } from 'react';
+import { t } from '../i18n';
+import { useSession } from '../stores/session';
+
+/** Metric values in the user's units. A quantity is mass, flow, speed or load; null is a dash. */
+export function useUnits() {
+  const system = useSession(({ user }) => user?.units ?? 'metric');
+  return useMemo(() => {
+    const orDash = (format) => (value, quantity) =>
+      value == null ? t.common.noValue : format(value, quantity, system);
+    return {
+      system,
+      label: (quantity) => unitLabel(quantity, system),
+      number: orDash(groupedNumber),
+      withUnit: orDash(withUnit),
+      toDisplay: (value, quantity) => toDisplay(value, quantity, system),
+      toMetric: (value, quantity) => toMetric(value, quantity, system),
+    };
+  }, [system]);
+}

@@ -1,0 +1,5 @@
+export const account = {
+  signIn: 'Sign in',
+  email: 'Email',
+  password: 'Password',
+};

@@ -1,0 +1,10 @@
+import { account } from './account';
+import { common } from './common';
+import { dashboard } from './dashboard';
+
+/** Every string of the app, by feature. A string with blanks to fill is a function. */
+export const t = {
+  account,
+  common,
+  dashboard,
+};

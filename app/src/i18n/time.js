@@ -1,0 +1,24 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@conveyor-monitoring/rules/durations';
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { common } from './common';
+
+/** A `YYYY-MM-DD` date in a date-fns pattern. Noon is in no phone's daylight-saving gap. */
+export const formatDate = (date, pattern = 'EEE d MMM') =>
+  formatInTimeZone(`${date}T12:00:00Z`, '+00:00', pattern);
+
+const pair = (large, smallCount, small) => (smallCount ? `${large} ${small(smallCount)}` : large);
+
+/** `45 min`, `3 h 20 min` */
+export function formatMinutes(minutes) {
+  const whole = Math.round(minutes);
+  if (whole < 60) return common.minutes(whole);
+  return pair(common.hours(Math.floor(whole / 60)), whole % 60, common.minutes);
+}
+
+/** `12 s`, `45 min`, `3 h 20 min`, `4 d 2 h` */
+export function formatSpan(spanMs) {
+  if (spanMs < MINUTE_MS) return common.seconds(Math.max(0, Math.floor(spanMs / SECOND_MS)));
+  const hours = Math.floor(spanMs / HOUR_MS);
+  if (hours < 48) return formatMinutes(Math.floor(spanMs / MINUTE_MS));
+  return pair(common.days(Math.floor(hours / 24)), hours % 24, common.hours);
+}

@@ -1,0 +1,59 @@
+import { can } from '@conveyor-monitoring/rules/permissions';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { enableScreens } from 'react-native-screens';
+import { Overlays } from '../components/Overlays';
+import { t } from '../i18n';
+import { closeOverlays } from '../stores/overlays';
+import { useSession } from '../stores/session';
+import { navigationRef } from './navigationRef';
+import { SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS, WATCHERS } from './routes';
+import { Tabs } from './Tabs';
+
+// Off by default on the web, where covered screens would stay within the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
+
+const Stack = createStackNavigator();
+// Without `flex`, a long screen scrolls the whole web page, header and all.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const DOCUMENT_TITLE = { formatter: () => t.common.appName };
+
+/** Screens have no web addresses, so none can collide with a path of the API. */
+export function RootNavigator() {
+  const role = useSession(({ user }) => user?.role);
+  const epoch = useSession((session) => session.epoch);
+  const { dark, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [dark, colors],
+  );
+  useEffect(() => closeOverlays, [epoch]);
+
+  const screens = Object.entries(role ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS).filter(
+    ([, { needs }]) => !needs || can(role, needs),
+  );
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      key={epoch}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {role && <Stack.Screen name="Tabs" component={Tabs} />}
+        {screens.map(([name, { load }]) => (
+          <Stack.Screen key={name} name={name} getComponent={load} />
+        ))}
+      </Stack.Navigator>
+      {role && Object.entries(WATCHERS).map(([name, Watcher]) => <Watcher key={name} />)}
+      <Overlays />
+    </NavigationContainer>
+  );
+}

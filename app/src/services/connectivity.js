@@ -1,0 +1,36 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { POLL_MS } from '../constants/timing';
+import { noteOnline, refreshShown, useConnection } from '../stores/connection';
+import { api } from './api';
+
+/** Keeps the connection store true to the phone, and finds the server again after losing it. */
+export function watchConnectivity() {
+  // NetInfo's own probe asks Google, so a plant network with no internet would look offline.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  let wasConnected = true;
+  const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
+    const connected = isConnected !== false;
+    if (connected === wasConnected) return;
+    wasConnected = connected;
+    noteOnline(connected);
+    if (connected) refreshShown();
+  });
+
+  const appState = AppState.addEventListener('change', (state) =>
+    useConnection.setState({ foreground: state !== 'background' }),
+  );
+
+  // A form polls nothing, so it would stay blocked without this.
+  const probe = setInterval(() => {
+    const { online, foreground } = useConnection.getState();
+    if (!online && foreground) api.get('/health').then(refreshShown, () => {});
+  }, POLL_MS);
+
+  return () => {
+    stopNetwork();
+    appState.remove();
+    clearInterval(probe);
+  };
+}

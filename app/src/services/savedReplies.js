@@ -1,0 +1,32 @@
+// Replies kept for a cold start without a network. Each has a storage key of its own, so that a
+// start reads only what it shows. The oldest go first: Android gives an app 6 MB, a browser 5.
+import { readJson, removeKeys, storedKeys, writeJson, writeText } from './storage';
+
+const PREFIX = 'reply:';
+const SIZES_KEY = `${PREFIX}sizes`;
+const MAX_CHARACTERS = 1_500_000;
+
+// One job at a time, so that a save under way cannot outlive a sign-out's wipe.
+let queue = Promise.resolve();
+const inTurn = (job) => (queue = queue.then(job));
+
+export const loadReply = (key) => inTurn(() => readJson(PREFIX + key));
+
+export const saveReply = (key, reply) =>
+  inTurn(async () => {
+    const text = JSON.stringify(reply);
+    if (text.length > MAX_CHARACTERS / 2) return;
+    const others = ((await readJson(SIZES_KEY)) ?? []).filter(([other]) => other !== key);
+    const sizes = [...others, [key, text.length]];
+    let total = sizes.reduce((sum, [, size]) => sum + size, 0);
+    while (total > MAX_CHARACTERS) {
+      const [oldest, size] = sizes.shift();
+      total -= size;
+      await removeKeys([PREFIX + oldest]);
+    }
+    await writeJson(SIZES_KEY, sizes);
+    await writeText(PREFIX + key, text);
+  });
+
+export const forgetReplies = () =>
+  inTurn(async () => removeKeys((await storedKeys()).filter((key) => key.startsWith(PREFIX))));

@@ -1,0 +1,34 @@
+// Builds the app for the web: node scripts/build-web.js [outDir]
+import { spawnSync } from 'node:child_process';
+import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const appDir = fileURLToPath(new URL('../app', import.meta.url));
+const outDir = path.resolve(process.argv[2] ?? path.join(appDir, 'dist'));
+const expo = createRequire(path.join(appDir, 'package.json')).resolve('expo/bin/cli');
+
+// Expo exports only into its project, and empties the folder first. Building aside also means that
+// a failed build leaves the last good one in place.
+mkdirSync(path.join(appDir, '.expo'), { recursive: true });
+const draftDir = mkdtempSync(path.join(appDir, '.expo', 'web-'));
+
+const { status } = spawnSync(
+  process.execPath,
+  [expo, 'export', '--platform', 'web', '--output-dir', draftDir],
+  {
+    cwd: appDir,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  },
+);
+
+if (status === 0) {
+  for (const built of ['_expo', 'assets']) {
+    rmSync(path.join(outDir, built), { recursive: true, force: true });
+  }
+  cpSync(draftDir, outDir, { recursive: true });
+}
+rmSync(draftDir, { recursive: true, force: true });
+process.exitCode = status ?? 1;
