@@ -1,12 +1,32 @@
 // Everything that the server does: the routes of each feature, and the deadlines that it keeps.
+import { adminUserRoutes } from './accounts/admin-routes.js';
 import { authRoutes } from './accounts/auth-routes.js';
+import { inviteRoutes } from './accounts/invite-routes.js';
+import { passwordRoutes } from './accounts/password-routes.js';
+import { profileRoutes } from './accounts/profile-routes.js';
+import { deviceCommandRoutes } from './commands/device-routes.js';
+import { sweepCommands } from './commands/lifecycle.js';
+import { commandRoutes } from './commands/routes.js';
+import { prune } from './db/prune.js';
 import { adminDeviceRoutes } from './devices/admin-routes.js';
 import { deviceRoutes } from './devices/routes.js';
 import { serviceRoutes } from './http/service-routes.js';
+import { notificationRoutes } from './notifications/routes.js';
 
-export const deviceFeatures = [];
+export const deviceFeatures = [deviceCommandRoutes];
 
-export const userFeatures = [serviceRoutes, authRoutes, deviceRoutes, adminDeviceRoutes];
+export const userFeatures = [
+  serviceRoutes,
+  authRoutes,
+  deviceRoutes,
+  adminDeviceRoutes,
+  passwordRoutes,
+  profileRoutes,
+  adminUserRoutes,
+  inviteRoutes,
+  commandRoutes,
+  notificationRoutes,
+];
 
 /** Each is `(db, nowMs) => Promise`, runs every second, and is safe on several servers at once. */
-export const sweeps = [];
+export const sweeps = [sweepCommands, prune];

@@ -1,9 +1,21 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MINUTE_MS, SECOND_MS } from '@conveyor-monitoring/rules/durations';
+import { SECOND_MS } from '@conveyor-monitoring/rules/durations';
 import { buildServer } from './build.js';
+import { withUpkeepLock } from './db/folder.js';
 import { openDatabase } from './db/open.js';
-import { vacuum } from './db/vacuum.js';
+import { checkpoint, vacuum } from './db/vacuum.js';
 import { sweeps } from './features.js';
+import { logFault } from './http/replies-to-errors.js';
+import { createMailer } from './mail/mailer.js';
+
+const UPKEEP_EVERY_MS = 10 * SECOND_MS;
+const STOP_WITHIN_MS = 25 * SECOND_MS;
+
+const LISTEN_FAULTS = {
+  EADDRINUSE: ({ port }) => `Port ${port} is in use. Stop what uses it, or set another PORT.`,
+  EACCES: ({ port }) => `This user may not listen on port ${port}. Set a PORT above 1023.`,
+  EADDRNOTAVAIL: ({ host }) => `${host} is not an address of this machine. Set another HOST.`,
+};
 
 /** Runs `job` again and again until `signal` aborts. A failure is logged once, not every turn. */
 async function repeat(job, everyMs, { signal, log }) {
@@ -13,11 +25,25 @@ async function repeat(job, everyMs, { signal, log }) {
       await job();
       failing = false;
     } catch (error) {
-      if (!failing) log.error({ stack: error.stack }, error.message);
+      if (!failing) logFault(log, error);
       failing = true;
     }
     await sleep(everyMs, null, { signal }).catch(() => {});
   }
+}
+
+function upkeep(db, dataDir) {
+  const work = () => checkpoint(db).then(() => vacuum(db));
+  return dataDir ? withUpkeepLock(dataDir, { wait: false }, work) : work();
+}
+
+async function finishRequests(app) {
+  // Node closes only the connections that are idle now, and would wait a minute for the others.
+  const closingIdle = setInterval(() => app.server.closeIdleConnections(), 50);
+  const givingUp = setTimeout(() => app.server.closeAllConnections(), STOP_WITHIN_MS);
+  await app.close();
+  clearInterval(closingIdle);
+  clearTimeout(givingUp);
 }
 
 /**
@@ -26,22 +52,27 @@ async function repeat(job, everyMs, { signal, log }) {
  */
 export async function startServer(settings, clock = Date) {
   const db = await openDatabase(settings);
-  const app = await buildServer({ db, clock, settings });
-  const url = await app
-    .listen({ port: settings.port, host: settings.host })
-    .catch(async (error) => {
-      await db.destroy();
-      throw error;
-    });
+  let app;
+  let url;
+  try {
+    app = await buildServer({ db, clock, mailer: createMailer(settings), settings });
+    url = await app.listen({ port: settings.port, host: settings.host });
+  } catch (error) {
+    await db.destroy();
+    const explain = error.syscall === 'listen' && LISTEN_FAULTS[error.code];
+    throw explain ? new Error(explain(settings)) : error;
+  }
 
   const stopping = new AbortController();
   const context = { signal: stopping.signal, log: app.log };
   const jobs = sweeps.map((sweep) => repeat(() => sweep(db, clock.now()), SECOND_MS, context));
-  if (!settings.databaseUrl) jobs.push(repeat(() => vacuum(db), MINUTE_MS, context));
+  if (!settings.databaseUrl) {
+    jobs.push(repeat(() => upkeep(db, settings.dataDir), UPKEEP_EVERY_MS, context));
+  }
 
   async function stop() {
     stopping.abort();
-    await Promise.all([app.close(), ...jobs]);
+    await Promise.all([finishRequests(app), ...jobs]);
     await db.destroy();
   }
   return { app, url, stop };

@@ -20,3 +20,13 @@ export const presentPlant = ({ id, name, timeZone }, nowMs) => ({
   timeZone,
   utcOffsetMinutes: offsetMs(timeZone, nowMs) / MINUTE_MS,
 });
+
+export const presentInvite = (invite, nowMs) => ({
+  id: invite.id,
+  email: invite.email,
+  role: invite.role,
+  invitedByName: invite.invitedByName,
+  createdAt: invite.createdAt,
+  expiresAt: invite.expiresAt,
+  expired: invite.expiresAt <= nowMs,
+});

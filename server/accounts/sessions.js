@@ -28,9 +28,9 @@ function accessToken({ jwt, clock }, sessionId) {
   return jwt.sign({ sid: sessionId, iat, exp: iat + ACCESS_LASTS_MS / 1000 });
 }
 
-export async function startSession(app, userId) {
+export async function startSession(app, userId, db = app.db) {
   const refreshToken = newSecret();
-  const { id } = await app.db
+  const { id } = await db
     .insertInto('sessions')
     .values({
       userId,

@@ -38,3 +38,36 @@ create table sessions (
   expires_at timestamptz not null
 );
 create index on sessions (user_id);
+create index on sessions (expires_at);
+
+-- A row lives only until it is used or revoked.
+create table invites (
+  id uuid primary key default gen_random_uuid(),
+  plant_id uuid not null references plants,
+  email text not null,
+  role user_role not null,
+  code_hash text not null unique,
+  invited_by uuid not null references users,
+  created_at timestamptz not null,
+  expires_at timestamptz not null,
+  unique (plant_id, email)
+);
+create index on invites (expires_at);
+
+create table reset_codes (
+  user_id uuid primary key references users,
+  code_hash text not null unique,
+  expires_at timestamptz not null
+);
+create index on reset_codes (expires_at);
+
+-- The counts behind rate limits. A limit that ignores the subject or the address leaves it empty.
+create table attempts (
+  kind text not null,
+  subject text not null,
+  address text not null,
+  count integer not null,
+  expires_at timestamptz not null,
+  primary key (kind, subject, address)
+);
+create index on attempts (expires_at);

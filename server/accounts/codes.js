@@ -1,0 +1,31 @@
+import { randomInt } from 'node:crypto';
+import { CODE_ALPHABET, CODE_LENGTH } from '@conveyor-monitoring/rules/inputs/accounts';
+import { problems } from '../errors.js';
+import { hashSecret } from '../secrets.js';
+import { admitGuess } from './limits.js';
+
+/** A `code` to show, in groups of four, and the `codeHash` to store. */
+export function newCode() {
+  const draw = () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
+  const plain = Array.from({ length: CODE_LENGTH }, draw).join('');
+  return { code: plain.match(/.{4}/g).join('-'), codeHash: hashSecret(plain) };
+}
+
+/**
+ * Refuses a request whose `body.code` is not alive in `table`, before any costly work is done for
+ * it. Gives `take(tx)`, which uses the code up and gives its row: of two at once, one is refused.
+ */
+export async function checkCode(app, table, { body, ip }) {
+  const alive = (eb) =>
+    eb('codeHash', '=', hashSecret(body.code)).and('expiresAt', '>', new Date(app.clock.now()));
+  const found = await admitGuess(app, { kind: 'code', address: ip }, () =>
+    app.db.selectFrom(table).select('codeHash').where(alive).executeTakeFirst(),
+  );
+  if (!found) throw problems.invalidCode();
+  return (tx) =>
+    tx
+      .deleteFrom(table)
+      .where(alive)
+      .returningAll()
+      .executeTakeFirstOrThrow(() => problems.invalidCode());
+}

@@ -1,0 +1,122 @@
+import { DAY_MS } from '@conveyor-monitoring/rules/durations';
+import { inviteAcceptInput, inviteInput } from '@conveyor-monitoring/rules/inputs/accounts';
+import { idParams } from '../devices/queries.js';
+import { problems } from '../errors.js';
+import { inviteLetter } from '../mail/letters.js';
+import { sendForPlant } from '../mail/send.js';
+import { checkCode, newCode } from './codes.js';
+import { hashPassword } from './passwords.js';
+import { presentInvite } from './present.js';
+import { signIn } from './sign-in.js';
+import { checkStillAdmin, lockTeam } from './team.js';
+import { createUser } from './users.js';
+
+const config = { access: 'users.manage' };
+const LASTS_MS = 7 * DAY_MS;
+const MOST_OPEN = 500;
+
+const invitesOf = (db, plant) => db.selectFrom('invites').where('invites.plantId', '=', plant.id);
+const noSuchInvite = () => problems.notFound('This invite');
+
+async function checkInvitable(tx, plant, team, email) {
+  if (team.some((user) => user.email === email)) throw problems.emailTaken();
+  const { count } = await invitesOf(tx, plant)
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('email', '<>', email)
+    .executeTakeFirstOrThrow();
+  if (count >= MOST_OPEN) throw problems.limitReached(MOST_OPEN, 'open invites');
+}
+
+export async function inviteRoutes(app) {
+  const { db, clock } = app;
+
+  /** Gives a new code to the `{ email, role }` that `whom(tx)` names, and mails it. */
+  async function issue({ user, plant }, whom) {
+    const { code, codeHash } = newCode();
+    const nowMs = clock.now();
+    const invite = await db.transaction().execute(async (tx) => {
+      const team = await lockTeam(tx, plant.id);
+      checkStillAdmin(team, user);
+      const { email, role } = await whom(tx);
+      await checkInvitable(tx, plant, team, email);
+      const times = { createdAt: new Date(nowMs), expiresAt: new Date(nowMs + LASTS_MS) };
+      const fresh = { role, codeHash, invitedBy: user.id, ...times };
+      return tx
+        .insertInto('invites')
+        .values({ plantId: plant.id, email, ...fresh })
+        .onConflict((conflict) => conflict.columns(['plantId', 'email']).doUpdateSet(fresh))
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    });
+    const shown = presentInvite({ ...invite, invitedByName: user.displayName }, nowMs);
+    const mailProblem = await sendForPlant(app, plant, inviteLetter({ ...shown, plant, code }));
+    return { invite: shown, code, mailSent: mailProblem === null, mailProblem };
+  }
+
+  app.post(
+    '/admin/users/invites',
+    { config, schema: { summary: 'Invite someone; the code is shown once', body: inviteInput } },
+    (request) => issue(request, () => request.body),
+  );
+
+  app.post(
+    '/admin/users/invites/:id/resend',
+    { config, schema: { summary: 'Send an invite again, with a new code', params: idParams } },
+    (request) =>
+      issue(request, (tx) =>
+        invitesOf(tx, request.plant)
+          .select(['email', 'role'])
+          .where('id', '=', request.params.id)
+          .forUpdate()
+          .executeTakeFirstOrThrow(noSuchInvite),
+      ),
+  );
+
+  app.get(
+    '/admin/users/invites',
+    { config, schema: { summary: 'List open invites' } },
+    async ({ plant }) => {
+      const invites = await invitesOf(db, plant)
+        .innerJoin('users', 'users.id', 'invitedBy')
+        .selectAll('invites')
+        .select('displayName as invitedByName')
+        .orderBy('invites.createdAt', 'desc')
+        .orderBy('invites.email')
+        .execute();
+      return { items: invites.map((invite) => presentInvite(invite, clock.now())) };
+    },
+  );
+
+  app.delete(
+    '/admin/users/invites/:id',
+    { config, schema: { summary: 'Revoke an invite', params: idParams } },
+    async ({ plant, params }, reply) => {
+      await db
+        .deleteFrom('invites')
+        .where('plantId', '=', plant.id)
+        .where('id', '=', params.id)
+        .returning('id')
+        .executeTakeFirstOrThrow(noSuchInvite);
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/invite-accept',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'Join a plant with an invite code', body: inviteAcceptInput },
+    },
+    async (request) => {
+      const takeCode = await checkCode(app, 'invites', request);
+      const { displayName, password } = request.body;
+      const passwordHash = await hashPassword(password);
+      return db.transaction().execute(async (tx) => {
+        const { plantId, email, role } = await takeCode(tx);
+        const createdAt = new Date(clock.now());
+        const values = { plantId, email, role, displayName, passwordHash, createdAt };
+        return signIn(app, tx, await createUser(tx, values));
+      });
+    },
+  );
+}

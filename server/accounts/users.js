@@ -1,0 +1,39 @@
+import { onConflictWith } from '../db/failures.js';
+import { problems } from '../errors.js';
+import { forgetWrongPasswords } from './limits.js';
+
+export const findByEmail = (db, email) =>
+  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+
+export const plantOf = (db, user) =>
+  db.selectFrom('plants').selectAll().where('id', '=', user.plantId).executeTakeFirstOrThrow();
+
+export const createUser = (tx, values) =>
+  tx
+    .insertInto('users')
+    .values(values)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .catch(onConflictWith('users_email', problems.emailTaken));
+
+/** Gives the user as changed. Changes that are all undefined change nothing. */
+export const updateUser = (db, userId, changes) =>
+  db
+    .updateTable('users')
+    .set((eb) => ({ createdAt: eb.ref('createdAt'), ...changes }))
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** Sets a password, and ends the user's reset code and every sign-in but `keptSessionId`. */
+export async function replacePassword(tx, userId, passwordHash, keptSessionId = null) {
+  await tx.deleteFrom('resetCodes').where('userId', '=', userId).execute();
+  const user = await updateUser(tx, userId, { passwordHash });
+  await tx
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', keptSessionId)
+    .execute();
+  await forgetWrongPasswords(tx, user.email);
+  return user;
+}

@@ -1,0 +1,91 @@
+import { COMMAND_STATES } from '@conveyor-monitoring/rules/commands';
+import { commandInput, rejectionInput } from '@conveyor-monitoring/rules/inputs/commands';
+import { id } from '@conveyor-monitoring/rules/inputs/fields';
+import { z } from 'zod';
+import { findDevice, idParams } from '../devices/queries.js';
+import { cursorInput, cursorOf, limitInput, pageOf } from '../http/cursor.js';
+import { decideCommand, requestCommand } from './lifecycle.js';
+import { presentCommand } from './present.js';
+import { findCommand, inState, selectCommands } from './queries.js';
+
+const listQuery = z.object({
+  state: z.enum([...COMMAND_STATES, 'unfinished'], 'This is not a state of commands.').optional(),
+  deviceId: id.optional(),
+  before: cursorInput(1).optional(),
+  limit: limitInput,
+});
+
+export async function commandRoutes(app) {
+  const { db, clock } = app;
+
+  const shown = async (tx, plant, commandId) =>
+    presentCommand(await findCommand(tx, plant.id, commandId), clock.now());
+
+  const decideAs =
+    (state) =>
+    ({ user, plant, params, body }) =>
+      db.transaction().execute(async (tx) => {
+        const reason = state === 'rejected' ? body.reason : null;
+        await decideCommand(tx, user, { id: params.id, state, reason }, clock);
+        return shown(tx, plant, params.id);
+      });
+
+  app.post(
+    '/commands',
+    {
+      config: { access: 'commands.request' },
+      schema: { summary: 'Request a command', body: commandInput },
+    },
+    ({ user, plant, body }) =>
+      db
+        .transaction()
+        .execute(async (tx) => shown(tx, plant, await requestCommand(tx, user, body, clock))),
+  );
+
+  app.post(
+    '/commands/:id/approve',
+    {
+      config: { access: 'commands.decide' },
+      schema: { summary: "Approve another's command", params: idParams },
+    },
+    decideAs('approved'),
+  );
+
+  app.post(
+    '/commands/:id/reject',
+    {
+      config: { access: 'commands.decide' },
+      schema: { summary: "Reject another's command", params: idParams, body: rejectionInput },
+    },
+    decideAs('rejected'),
+  );
+
+  app.get(
+    '/commands/:id',
+    { config: { access: 'plant.read' }, schema: { summary: 'Get a command', params: idParams } },
+    ({ plant, params }) => shown(db, plant, params.id),
+  );
+
+  app.get(
+    '/commands',
+    {
+      config: { access: 'plant.read' },
+      schema: { summary: 'List commands, newest first', querystring: listQuery },
+    },
+    async ({ plant, query: { state, deviceId, before, limit } }) => {
+      const device = deviceId && (await findDevice(db, plant.id, deviceId));
+      const nowMs = clock.now();
+      const rows = await selectCommands(db, plant.id)
+        .$if(Boolean(device), (some) => some.where('commands.deviceKey', '=', device.key))
+        .$if(Boolean(state), (some) => some.where(inState(state, nowMs)))
+        .$if(Boolean(before), (some) => some.where('seq', '<', before[0]))
+        .orderBy('seq', 'desc')
+        .limit(limit + 1)
+        .execute();
+      return pageOf(rows, limit, {
+        present: (row) => presentCommand(row, nowMs),
+        cursor: ({ seq }) => cursorOf(seq),
+      });
+    },
+  );
+}

@@ -1,0 +1,39 @@
+// The steps of a command's life. Each changes a command in memory and gives the event that tells of
+// it. The caller holds the lock of `command.device`, and stores both.
+import { deadlineOf } from '@conveyor-monitoring/rules/commands';
+import { statusAt } from '@conveyor-monitoring/rules/status';
+
+const WHY_EXPIRED = {
+  approved: 'The device did not return within 24 hours.',
+  sent: 'The device did not answer within 120 seconds.',
+};
+
+/** Adds to the history and leaves the state. `user` is absent where the server or device acted. */
+export function note(command, state, { atMs, user, reason = null }) {
+  const by = user ? { id: user.id, name: user.displayName } : null;
+  command.history.push({ state, atMs, by, reason });
+  const { id: commandId, type, value, device } = command;
+  const detail = { commandId, type, value, state, by: by?.name ?? null, reason };
+  return { device, tsMs: atMs, kind: 'command', detail, command, actorId: by?.id };
+}
+
+export function move(command, state, step) {
+  command.state = state;
+  command.deadlineMs = deadlineOf(state, step.atMs);
+  return note(command, state, step);
+}
+
+/** The events, none or one, of a deadline that has passed. */
+export function expireIfDue(command, nowMs) {
+  const { state, deadlineMs } = command;
+  if (deadlineMs === null || nowMs < deadlineMs) return [];
+  return [move(command, 'expired', { atMs: deadlineMs, reason: WHY_EXPIRED[state] })];
+}
+
+/** The events of what needs nobody's decision: expiring, and going out to a device that is there. */
+export function proceed(command, nowMs) {
+  const expiry = expireIfDue(command, nowMs);
+  const sendable =
+    command.state === 'approved' && statusAt(command.device.live, nowMs) !== 'offline';
+  return sendable ? [move(command, 'sent', { atMs: nowMs })] : expiry;
+}

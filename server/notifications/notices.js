@@ -1,0 +1,40 @@
+// Which events people hear of, and who.
+import { LOWEST_ROLE } from '@conveyor-monitoring/rules/permissions';
+
+const CATEGORIES = { status_change: 'status', alarm: 'alarm', command: 'command' };
+
+const isNews = ({ kind, detail, quiet }) => !quiet && kind in CATEGORIES && detail.state !== 'sent';
+
+function commandAudience({ command, detail, actorId }) {
+  const audience =
+    detail.state === 'pending_approval'
+      ? { lowestRole: LOWEST_ROLE['commands.decide'] }
+      : { onlyUserId: command.requestedBy };
+  return { commandId: command.id, exceptUserId: actorId, ...audience };
+}
+
+function noticeOf(event) {
+  const { device, tsMs, kind, detail, command } = event;
+  const facts = { ...detail, deviceName: device.name, atMs: tsMs };
+  if (kind === 'status_change') {
+    Object.assign(facts, { lastSeenMs: device.live.lastSeenMs, linkOk: device.live.linkOk });
+  }
+  if (detail.state === 'approved') facts.sent = command.state === 'sent';
+  return {
+    plantId: device.plantId,
+    category: CATEGORIES[kind],
+    deviceId: device.id,
+    facts,
+    ...(command && commandAudience(event)),
+  };
+}
+
+/** The notices for `deliver`. Of changes in status that are found together, the last is the news. */
+export function noticesOf(events) {
+  const news = events.filter(isNews);
+  const isStatus = ({ kind }) => kind === 'status_change';
+  const lastStatus = new Map(news.filter(isStatus).map((event) => [event.device.key, event]));
+  return news
+    .filter((event) => !isStatus(event) || lastStatus.get(event.device.key) === event)
+    .map(noticeOf);
+}

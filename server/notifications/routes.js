@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { idParams } from '../devices/queries.js';
+import { problems } from '../errors.js';
+import { cursorInput, cursorOf, limitInput, pageOf } from '../http/cursor.js';
+import { wordsOf } from './wording.js';
+
+const config = { access: 'profile.edit' };
+const cursor = cursorInput(1).transform(([seq]) => seq);
+
+const listQuery = z
+  .object({ since: cursor.optional(), before: cursor.optional(), limit: limitInput })
+  .refine(({ since, before }) => since === undefined || before === undefined, {
+    path: ['since'],
+    error: 'Give since or before, not both.',
+  });
+
+const presentFor = (user, plant) => (row) => ({
+  id: row.id,
+  category: row.category,
+  ...wordsOf(row, { units: user.units, timeZone: plant.timeZone }),
+  deviceId: row.deviceId,
+  commandId: row.commandId,
+  read: row.read,
+  createdAt: row.createdAt,
+});
+
+export async function notificationRoutes(app) {
+  const { db } = app;
+
+  const inboxOf = (user) => db.selectFrom('notifications').where('userId', '=', user.id);
+
+  const countUnread = (user) =>
+    inboxOf(user)
+      .select((eb) => eb.fn.countAll().as('unread'))
+      .where('read', '=', false)
+      .executeTakeFirstOrThrow();
+
+  const markRead = (user) =>
+    db.updateTable('notifications').set({ read: true }).where('userId', '=', user.id);
+
+  app.get(
+    '/notifications',
+    {
+      config,
+      schema: {
+        summary: 'List notifications: newest first, or with `since` those after it, oldest first',
+        querystring: listQuery,
+      },
+    },
+    async ({ user, plant, query: { since, before, limit } }) => {
+      const polling = since !== undefined;
+      const paging = before !== undefined;
+      const rows = await inboxOf(user)
+        .selectAll()
+        .$if(polling, (some) => some.where('seq', '>', since))
+        .$if(paging, (some) => some.where('seq', '<', before))
+        .orderBy('seq', polling ? 'asc' : 'desc')
+        .limit(limit + 1)
+        .execute();
+      const newest = polling ? rows.slice(0, limit).at(-1) : rows[0];
+      const present = presentFor(user, plant);
+      return {
+        ...pageOf(rows, limit, { present, cursor: ({ seq }) => cursorOf(seq) }),
+        ...(await countUnread(user)),
+        latest: paging ? null : cursorOf(newest?.seq ?? since ?? 0),
+      };
+    },
+  );
+
+  app.post(
+    '/notifications/:id/read',
+    { config, schema: { summary: 'Mark a notification as read', params: idParams } },
+    async ({ user, params }) => {
+      await markRead(user)
+        .where('id', '=', params.id)
+        .returning('id')
+        .executeTakeFirstOrThrow(() => problems.notFound('This notification'));
+      return countUnread(user);
+    },
+  );
+
+  app.post(
+    '/notifications/read-all',
+    {
+      config,
+      schema: {
+        summary: 'Mark all notifications as read, or all up to a cursor',
+        body: z.object({ upTo: cursor.nullish() }).nullish(),
+      },
+    },
+    async ({ user, body }) => {
+      await markRead(user)
+        .where('read', '=', false)
+        .$if(body?.upTo != null, (some) => some.where('seq', '<=', body.upTo))
+        .execute();
+      return countUnread(user);
+    },
+  );
+}
