@@ -1,40 +1,63 @@
+import { SECOND_MS } from '@conveyor-monitoring/rules/durations';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { embeddedDatabase } from './embedded.js';
 import { migrate } from './migrate.js';
 import { forKysely } from './pool.js';
 
-const CONNECT_TIMEOUT_MS = 5000;
+// A connection can hang without closing. Each end then gives up, and PostgreSQL frees its locks.
+const TIME_LIMITS = {
+  query_timeout: 20 * SECOND_MS,
+  idle_in_transaction_session_timeout: 20 * SECOND_MS,
+};
 
 // `bigint` holds instants and sums that fit a number. `numeric` stays text, so tonnes stay exact.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-const serverDatabase = (databaseUrl) => ({
+const serverDatabase = (databaseUrl, timeLimits) => ({
   release() {},
-  poolOptions: { connectionString: databaseUrl, connectionTimeoutMillis: CONNECT_TIMEOUT_MS },
+  poolOptions: {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 5 * SECOND_MS,
+    keepAlive: true,
+    ...timeLimits,
+  },
 });
+
+/** The database as it stands, unmigrated. Without `timeLimits` a statement may take any time. */
+export async function connectDatabase({ databaseUrl, dataDir }, timeLimits) {
+  const { poolOptions, release } = databaseUrl
+    ? serverDatabase(databaseUrl, timeLimits)
+    : await embeddedDatabase(dataDir);
+  const pool = forKysely(new pg.Pool({ ...poolOptions, types }), release);
+  const db = new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  await db
+    .connection()
+    .execute(async () => {})
+    .catch(async (error) => {
+      await db.destroy();
+      const hint = databaseUrl ? 'Check DATABASE_URL, and that PostgreSQL runs.' : 'See DATA_DIR.';
+      throw new Error(`${error.message}. ${hint}`);
+    });
+  return db;
+}
 
 /**
  * Opens and migrates a PostgreSQL server at `databaseUrl`, else the embedded database in `dataDir`,
  * else one in memory. Returns a Kysely instance, which `destroy()` closes.
  */
-export async function openDatabase({ databaseUrl, dataDir }) {
-  const { poolOptions, release } = databaseUrl
-    ? serverDatabase(databaseUrl)
-    : embeddedDatabase(dataDir);
-  const pool = new pg.Pool({ ...poolOptions, types });
-
-  const db = new Kysely({
-    dialect: new PostgresDialect({ pool: forKysely(pool, release) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  try {
-    await migrate(db);
-  } catch (error) {
+export async function openDatabase(settings) {
+  const db = await connectDatabase(settings);
+  await migrate(db).catch(async (error) => {
     await db.destroy();
     throw error;
-  }
-  return db;
+  });
+  if (!settings.databaseUrl) return db;
+  await db.destroy();
+  return connectDatabase(settings, TIME_LIMITS);
 }

@@ -1,4 +1,4 @@
-import { asOutage } from './failures.js';
+import { isOutage, Outage } from './failures.js';
 
 const ignore = () => {};
 
@@ -8,10 +8,21 @@ export function forKysely(pool, onEnd) {
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   return {
     async connect() {
-      const client = await pool.connect().catch(asOutage);
+      const client = await pool.connect().catch((error) => {
+        throw new Outage(error);
+      });
+      // Once a connection has hung or gone, the rollback must not wait on it, nor anyone reuse it.
+      let lost;
+      function sort(error) {
+        if (!isOutage(error)) throw error;
+        const outage = new Outage(error);
+        if (outage.connectionLost) lost = outage;
+        throw outage;
+      }
       return {
-        query: (text, values) => client.query(text, values).catch(asOutage),
-        release: () => client.release(),
+        query: (text, values) =>
+          lost ? Promise.reject(lost) : client.query(text, values).catch(sort),
+        release: (discard) => client.release(lost ?? discard),
       };
     },
     end: () => pool.end().then(onEnd),
