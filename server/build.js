@@ -8,7 +8,9 @@ import { signingKey } from './accounts/sessions.js';
 import { problems } from './errors.js';
 import { deviceFeatures, userFeatures } from './features.js';
 import { guardRoutes } from './http/access.js';
+import { readBodiesAsJson } from './http/json-body.js';
 import { replyToError } from './http/replies-to-errors.js';
+import { limitRequests } from './http/request-limit.js';
 import { webApp } from './http/web-app.js';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
@@ -26,10 +28,13 @@ export async function buildServer({ db, clock, mailer, settings }) {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustProxy,
     exposeHeadRoutes: false,
+    // A request that arrives on an open connection during a stop is served like any other.
+    return503OnClosing: false,
     frameworkErrors: replyToError,
   });
   app.decorate('db', db).decorate('clock', clock).decorate('mailer', mailer);
   app.decorate('settings', settings).decorate('signingKey', await signingKey(db));
+  readBodiesAsJson(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(replyToError);
   app.setNotFoundHandler(async () => {
@@ -54,6 +59,7 @@ export async function buildServer({ db, clock, mailer, settings }) {
 
   for (const feature of deviceFeatures) await app.register(feature);
   await app.register(async (forPeople) => {
+    await limitRequests(forPeople);
     await forPeople.register(compress, { encodings: ['gzip'], globalDecompression: false });
     for (const feature of userFeatures) await forPeople.register(feature);
     if (settings.webDir) await forPeople.register(webApp, { webDir: settings.webDir });

@@ -1,5 +1,10 @@
 import { z } from 'zod';
 
+const proxy = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+  "must list the proxies' addresses, such as 127.0.0.1 or 10.0.0.0/24",
+);
+
 const schema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
   HOST: z.string().default('127.0.0.1'),
@@ -18,7 +23,12 @@ const schema = z.object({
     .toLowerCase()
     .pipe(z.enum(['open', 'closed']))
     .default('open'),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/))
+    .pipe(z.array(proxy))
+    .optional(),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(0).default(1200),
 });
 
 /** Checks the settings in an environment. A blank one counts as not set. */
@@ -28,7 +38,7 @@ export function readSettings(environment) {
     .filter(([, value]) => value !== '');
   const { data, error } = schema.safeParse(Object.fromEntries(given));
   if (error) {
-    const faults = error.issues.map(({ path, message }) => `The setting ${path}: ${message}`);
+    const faults = error.issues.map(({ path, message }) => `The setting ${path[0]}: ${message}`);
     throw new Error(faults.join('\n'));
   }
   return {
@@ -40,5 +50,6 @@ export function readSettings(environment) {
     mailFrom: data.MAIL_FROM,
     signup: data.SIGNUP,
     trustProxy: data.TRUST_PROXY,
+    requestsPerMinute: data.REQUESTS_PER_MINUTE,
   };
 }

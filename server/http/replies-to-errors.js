@@ -1,6 +1,20 @@
+import { MINUTE_MS } from '@conveyor-monitoring/rules/durations';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { LRUCache } from 'lru-cache';
 import { Outage } from '../db/failures.js';
 import { Problem, problems } from '../errors.js';
+
+// An outage fails every request alike, and a line for each would fill the disk.
+const loggedOutages = new LRUCache({ max: 100, ttl: MINUTE_MS });
+
+/** Logs a fault of the server's own. Not the whole error: its `detail` can quote a row. */
+export function logFault(log, error, context) {
+  if (!(error instanceof Outage))
+    return log.error({ ...context, stack: error.stack }, error.message);
+  if (loggedOutages.has(error.message)) return;
+  loggedOutages.set(error.message, true);
+  log.error(error.message);
+}
 
 function invalidInput({ validation }) {
   const fields = {};
@@ -9,9 +23,9 @@ function invalidInput({ validation }) {
     if (field) fields[field] ??= message;
   }
   const [first] = Object.values(fields);
-  return first
-    ? problems.invalid(first, fields)
-    : problems.invalid('Send a JSON object, with Content-Type: application/json.');
+  if (first) return problems.invalid(first, fields);
+  const [{ keyword, message }] = validation;
+  return problems.invalid(keyword === 'invalid_type' ? 'Send a JSON object as the body.' : message);
 }
 
 function asProblem(error, request) {
@@ -24,8 +38,7 @@ function asProblem(error, request) {
     return problems.invalid('Send JSON, with Content-Type: application/json.');
   }
   if (error.statusCode >= 400 && error.statusCode < 500) return problems.invalid(error.message);
-  // Not the whole error: its `detail` can quote a row.
-  request.log.error({ route: request.routeOptions.url, stack: error.stack }, error.message);
+  logFault(request.log, error, { route: request.routeOptions.url });
   return error instanceof Outage ? problems.unavailable() : problems.internal();
 }
 

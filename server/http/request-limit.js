@@ -1,0 +1,23 @@
+import { MINUTE_MS, SECOND_MS } from '@conveyor-monitoring/rules/durations';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import { problems } from '../errors.js';
+
+// A whole plant often shares one address.
+const USERS_PER_ADDRESS = 5;
+const LONGEST_ADDRESS = 64;
+
+/** Limits the routes that are added to `app` afterwards: by user once signed in, else by address. */
+export async function limitRequests(app) {
+  const { requestsPerMinute } = app.settings;
+  if (requestsPerMinute === 0) return;
+  await app.register(rateLimit, {
+    // After the caller is known, and before a body is read.
+    hook: 'preParsing',
+    timeWindow: MINUTE_MS,
+    keyGenerator: ({ user, ip = '' }) =>
+      user ? `user ${user.id}` : `address ${normalizeIP(ip.slice(0, LONGEST_ADDRESS))}`,
+    max: ({ user }) => requestsPerMinute * (user ? 1 : USERS_PER_ADDRESS),
+    errorResponseBuilder: (request, { ttl }) =>
+      problems.tooFast(`Too many requests. Try again in ${Math.ceil(ttl / SECOND_MS)} s.`),
+  });
+}
