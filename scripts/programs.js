@@ -1,0 +1,40 @@
+// The scripts run in a fresh clone, so they import nothing from node_modules before `install()`.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const SIGNALS = ['SIGINT', 'SIGTERM'];
+const REASSURE_EVERY_MS = 15_000;
+
+export const inRoot = (...names) => join(fileURLToPath(new URL('..', import.meta.url)), ...names);
+
+/** A file that is not there reads as empty. */
+export const textOf = (file) => (existsSync(file) ? readFileSync(file, 'utf8') : '');
+
+/** Runs a program, and says whether it succeeded. A signal ends it first, and then this process. */
+export async function run(program, args, options) {
+  const child = spawn(program, args, { cwd: inRoot(), stdio: 'inherit', ...options });
+  let received;
+  const passOn = (signal) => child.kill((received = signal));
+  for (const signal of SIGNALS) process.on(signal, passOn);
+  const [code] = await once(child, 'exit').catch(() => []);
+  for (const signal of SIGNALS) process.off(signal, passOn);
+  if (received) process.kill(process.pid, received);
+  return code === 0;
+}
+
+export const node = (args, options) => run(process.execPath, args, options);
+
+/** A long step of the set-up, which shows that it is alive. If `work` gives false, all stops. */
+export async function step(title, work) {
+  const startedMs = performance.now();
+  const seconds = () => Math.round((performance.now() - startedMs) / 1000);
+  console.error(`${title} …`);
+  const ticking = setInterval(() => console.error(`${title}: ${seconds()} s`), REASSURE_EVERY_MS);
+  const succeeded = await work();
+  clearInterval(ticking);
+  console.error(succeeded ? `${title}: done in ${seconds()} s` : `${title} failed. See above.`);
+  if (!succeeded) process.exit(1);
+}
