@@ -4,6 +4,7 @@ module.exports = {
   name: 'Conveyor Monitoring',
   slug: 'conveyor-monitoring',
   version: require('./package.json').version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
@@ -17,10 +18,26 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#1976D2',
+    },
     // Sign-in tokens are in the app's storage, which must stay on this phone.
     allowBackup: false,
   },
-  web: { output: 'single' },
-  plugins: [['expo-build-properties', { android: { usesCleartextTraffic: true } }]],
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 112,
+        backgroundColor: '#FEFEFE',
+        dark: { backgroundColor: '#121212' },
+      },
+    ],
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+  ],
   extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
 };

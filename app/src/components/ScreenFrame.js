@@ -48,7 +48,8 @@ export function ScreenFrame({ title, subtitle, action, query, add, footer, banne
         <View style={[styles.fill, safeArea]}>
           <View style={frameStyles.column}>
             {title ? <Header title={title} subtitle={subtitle} action={action} /> : null}
-            {banner !== false && <ConnectionBanner query={query} style={styles.banner} />}
+            {banner === undefined && <ConnectionBanner query={query} style={styles.banner} />}
+            {banner && <View style={[styles.banner, !title && styles.topmost]}>{banner}</View>}
           </View>
           <Animated.View style={[styles.fill, { opacity }]}>{children}</Animated.View>
           {add && <AddButton {...add} />}
@@ -68,6 +69,7 @@ export const frameStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   banner: { marginHorizontal: SPACE.md, marginBottom: SPACE.sm },
+  topmost: { marginTop: SPACE.md },
   footer: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   // As tall as the button, since Android sends no touch to a child outside its parent.
   addAnchor: { height: 72, marginTop: -72, pointerEvents: 'box-none' },

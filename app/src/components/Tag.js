@@ -20,8 +20,8 @@ export function Tag({ label, icon, tone = 'muted', bare }) {
   );
 }
 
-export const StatusChip = ({ status }) => (
-  <Tag {...STATUS_LOOK[status]} label={t.common.status[status]} />
+export const StatusChip = ({ status, muted }) => (
+  <Tag {...STATUS_LOOK[status]} {...(muted && { tone: 'muted' })} label={t.common.status[status]} />
 );
 
 export function BeltStateBadge({ state, muted }) {

@@ -1,5 +1,32 @@
 export const account = {
+  tagline: 'Every belt of your plant, live.',
   signIn: 'Sign in',
   email: 'Email',
   password: 'Password',
+  ended: {
+    expired: 'Your sign-in has ended. Sign in again to continue.',
+    deactivated: 'Your account was deactivated. Ask an admin of your plant to reactivate it.',
+  },
+
+  unreachable: 'Cannot reach the server',
+  unreachableHint: 'Check your connection and the server address.',
+  server: 'Server',
+  serverNotSet: 'Not set',
+  serverAddress: 'Server address',
+  serverHint: 'Ask whoever runs it at your plant. Leave it empty for the default.',
+  serverExample: '192.168.1.20:8080',
+  serverInvalid: 'Enter an address like 192.168.1.20:8080 or belts.example.com.',
+
+  createAPlant: 'Create a plant',
+  createPlant: 'Create plant',
+  yourPlant: 'Your plant',
+  plantName: 'Plant name',
+  timeZone: 'Time zone',
+  timeZoneHint: 'Days, months and shifts follow this zone’s clock.',
+  searchZones: 'Search city or region',
+  noZone: 'No zone matches',
+  noZoneHint: 'Try the nearest large city that keeps the same time.',
+  yourAccount: 'Your admin account',
+  yourName: 'Your name',
+  passwordHint: 'At least 8 characters.',
 };

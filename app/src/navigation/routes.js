@@ -13,10 +13,21 @@ export const TABS = {
 };
 
 /** These open over the tabs. */
-export const SIGNED_IN_SCREENS = {};
+export const SIGNED_IN_SCREENS = {
+  DeviceForm: {
+    needs: 'devices.manage',
+    load: () => require('../screens/devices/DeviceFormScreen').DeviceFormScreen,
+  },
+  DeviceSecret: {
+    needs: 'devices.manage',
+    load: () => require('../screens/devices/DeviceSecretScreen').DeviceSecretScreen,
+  },
+};
 
 export const SIGNED_OUT_SCREENS = {
   SignIn: { load: () => require('../screens/account/SignInScreen').SignInScreen },
+  CreatePlant: { load: () => require('../screens/account/CreatePlantScreen').CreatePlantScreen },
+  TimeZone: { load: () => require('../screens/account/TimeZoneScreen').TimeZoneScreen },
 };
 
 /** Components that draw nothing, and run on every screen while someone is signed in. */

@@ -1,25 +1,89 @@
 import { signInInput } from '@conveyor-monitoring/rules/inputs/accounts';
+import { Image, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmailField, PasswordField } from '../../components/fields/TextField';
-import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { SPACE } from '../../constants/theme';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { signInThrough } from '../../services/auth';
+import { useSession } from '../../stores/session';
+import { AccountScreen } from './AccountScreen';
+import { ServerChoice } from './ServerChoice';
 
-export function SignInScreen() {
+const Brand = () => (
+  <View style={styles.brand}>
+    <Image aria-hidden source={require('../../../assets/logo.png')} style={styles.logo} />
+    <Text variant="headlineSmall" role="heading" style={styles.centred}>
+      {t.common.appName}
+    </Text>
+    <Text variant="bodyLarge" tone="muted" style={styles.centred}>
+      {t.account.tagline}
+    </Text>
+  </View>
+);
+
+export function SignInScreen({ navigation }) {
+  const endedBecause = useSession((session) => session.endedBecause);
+  const { data: health } = useServerData('/health', { pollMs: 0 });
   const form = useSaveForm({
     schema: signInInput,
     defaultValues: { email: '', password: '' },
     save: (values) => signInThrough('/auth/login', values),
   });
+
   return (
-    <Screen title={t.common.appName}>
-      <Card>
-        <EmailField form={form} name="email" label={t.account.email} />
-        <PasswordField form={form} name="password" label={t.account.password} />
-        <Button label={t.account.signIn} busy={form.busy} onPress={form.submit} />
-      </Card>
-    </Screen>
+    <AccountScreen>
+      <View style={styles.page}>
+        <Brand />
+        {endedBecause && <Banner tone="primary" message={t.account.ended[endedBecause]} />}
+        <Card>
+          <EmailField form={form} name="email" label={t.account.email} next="password" />
+          <PasswordField
+            form={form}
+            name="password"
+            label={t.account.password}
+            enterKeyHint="go"
+            onSubmitEditing={form.submit}
+          />
+          {form.message && <Banner tone="error" message={form.message} />}
+          <Button
+            label={t.account.signIn}
+            busy={form.busy}
+            disabled={form.offline}
+            onPress={form.submit}
+          />
+        </Card>
+        <View style={styles.others}>
+          {health?.signup !== 'closed' && (
+            <Button
+              mode="outlined"
+              icon="factory"
+              label={t.account.createAPlant}
+              onPress={() => navigation.navigate('CreatePlant')}
+            />
+          )}
+        </View>
+        <ServerChoice />
+      </View>
+    </AccountScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    gap: SPACE.md,
+  },
+  brand: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.md },
+  logo: { width: 72, height: 72, marginBottom: SPACE.sm },
+  centred: { textAlign: 'center' },
+  others: { gap: SPACE.sm },
+});

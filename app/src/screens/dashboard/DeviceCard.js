@@ -1,0 +1,107 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { Card } from '../../components/Card';
+import { Metric } from '../../components/Metric';
+import { Row } from '../../components/Row';
+import { StatusChip, Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { SPACE } from '../../constants/theme';
+import { t } from '../../i18n';
+import { FlowGauge } from './FlowGauge';
+
+const { measure } = t.common;
+
+/** One belt. `stale` means that the phone has lost the server, so that nothing here is live. */
+export const DeviceCard = memo(function DeviceCard({ device, stale, onOpen }) {
+  const { colors } = useTheme();
+  const live = device.status === 'online' && !stale;
+  const alarm = live && device.speedAlarm;
+  const tone = live ? undefined : 'muted';
+  const small = { size: 'small', tone };
+  return (
+    <Card onPress={() => onOpen(device.id)} outline={alarm && 'error'} style={styles.card}>
+      <Row style={styles.top}>
+        <View style={styles.names}>
+          <Text variant="titleMedium" numberOfLines={2}>
+            {device.name}
+          </Text>
+          {device.beltLine ? (
+            <Text variant="bodySmall" tone="muted" numberOfLines={1}>
+              {device.beltLine}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.tags}>
+          <StatusChip status={device.status} muted={stale} />
+          {alarm && <Tag icon="speedometer" tone="error" label={t.dashboard.speedAlarm} />}
+        </View>
+      </Row>
+
+      <Row wrap style={styles.values}>
+        <Metric
+          label={measure.flow}
+          value={device.flowTph}
+          quantity="flow"
+          size="large"
+          tone={tone}
+          style={styles.flow}
+        />
+        <View style={styles.pair}>
+          <Metric
+            {...small}
+            label={measure.speed}
+            value={device.speedMps}
+            quantity="speed"
+            tone={alarm ? 'error' : tone}
+            style={styles.speed}
+          />
+          <Metric
+            {...small}
+            label={measure.load}
+            value={device.loadKgPerM}
+            quantity="load"
+            style={styles.load}
+          />
+        </View>
+      </Row>
+
+      <FlowGauge device={device} live={live} />
+
+      <Row wrap style={[styles.totals, { borderColor: colors.outlineVariant }]}>
+        <Metric
+          {...small}
+          label={measure.today}
+          value={device.todayT}
+          quantity="mass"
+          style={styles.today}
+        />
+        <Metric
+          {...small}
+          label={measure.month}
+          value={device.monthT}
+          quantity="mass"
+          style={styles.month}
+        />
+      </Row>
+    </Card>
+  );
+});
+
+// Columns have room for a large plant's figures, so they keep still as the digits change.
+const RIGHT_COLUMN = 168;
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm + SPACE.xs },
+  top: { alignItems: 'flex-start' },
+  names: { flex: 1 },
+  tags: { alignItems: 'flex-end', gap: SPACE.xs },
+  values: { alignItems: 'flex-end' },
+  flow: { flexGrow: 1, minWidth: 140 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', minWidth: RIGHT_COLUMN, maxWidth: '100%' },
+  speed: { minWidth: 80, paddingRight: SPACE.sm },
+  load: { minWidth: 88 },
+  totals: { borderTopWidth: 1, paddingTop: SPACE.sm + SPACE.xs },
+  today: { flexGrow: 1 },
+  month: { minWidth: '51.5%' },
+});

@@ -1,0 +1,64 @@
+import { STATUSES } from '@conveyor-monitoring/rules/status';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { STATUS_LOOK } from '../../constants/states';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { t } from '../../i18n';
+
+function Count({ label, count, look, chosen, stale, onPress }) {
+  const { colors, tones } = useTheme();
+  const tone = count > 0 && !stale ? look?.tone : 'muted';
+  const frame = chosen
+    ? { backgroundColor: colors.surface, borderColor: tones.primary.main }
+    : { backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant };
+  return (
+    <Touchable role="radio" aria-checked={chosen} onPress={onPress} style={[styles.count, frame]}>
+      <Row gap="xs">
+        {look && <Icon name={look.icon} tone={tone} size={16} />}
+        <Text variant="titleLarge" tone={tone} numeric>
+          {count}
+        </Text>
+      </Row>
+      <Text variant="labelMedium" tone={chosen ? 'primary' : 'muted'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The count of devices in each status. Tapping one shows only those. */
+export const StatusFilter = memo(function StatusFilter({ counts, value, onChange, stale }) {
+  const all = STATUSES.reduce((sum, status) => sum + counts[status], 0);
+  return (
+    <Row wrap role="radiogroup" aria-label={t.dashboard.filter}>
+      {['all', ...STATUSES].map((status) => (
+        <Count
+          key={status}
+          label={t.common.status[status] ?? t.dashboard.all}
+          count={counts[status] ?? all}
+          look={STATUS_LOOK[status]}
+          chosen={status === value}
+          stale={stale}
+          onPress={() => onChange(status)}
+        />
+      ))}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  count: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minWidth: 48,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,89 @@
+import { deviceInput } from '@conveyor-monitoring/rules/inputs/devices';
+import { decimal } from '@conveyor-monitoring/rules/inputs/fields';
+import { z } from 'zod';
+import { Card } from '../../components/Card';
+import { NumberField, TextField } from '../../components/fields/TextField';
+import { FormFooter } from '../../components/FormFooter';
+import { Screen } from '../../components/Screen';
+import { useSaveForm } from '../../hooks/useSaveForm';
+import { useUnits } from '../../hooks/useUnits';
+import { t } from '../../i18n';
+import { api } from '../../services/api';
+import { toast } from '../../stores/overlays';
+
+const words = t.deviceForm;
+
+/** Capacity is typed in the user's units. Left alone, it is not rounded by the trip there and back. */
+function useCapacity(device) {
+  const units = useUnits();
+  const shown = device && Number(units.toDisplay(device.capacityTph, 'flow').toFixed(2));
+  const toMetric = (typed) =>
+    typed === shown ? device.capacityTph : units.toMetric(typed, 'flow');
+  return {
+    unit: units.label('flow'),
+    text: String(shown ?? ''),
+    schema: decimal('Capacity', z.number()).transform(toMetric).pipe(deviceInput.shape.capacityTph),
+  };
+}
+
+/** Adds a device, or edits the one in `route.params.device`. */
+export function DeviceFormScreen({ navigation, route }) {
+  const device = route.params?.device;
+  const capacity = useCapacity(device);
+  const form = useSaveForm({
+    schema: deviceInput.extend({ capacityTph: capacity.schema }),
+    defaultValues: {
+      name: device?.name ?? '',
+      serial: device?.serial ?? '',
+      capacityTph: capacity.text,
+      beltLine: device?.beltLine ?? '',
+      location: device?.location ?? '',
+    },
+    save: (values) =>
+      device
+        ? api.patch(`/admin/devices/${device.id}`, values)
+        : api.post('/admin/devices', values),
+    onSaved(reply) {
+      if (!device) return navigation.replace('DeviceSecret', reply);
+      toast(words.saved);
+      return navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={device ? words.edit : words.add}
+      footer={<FormFooter form={form} label={device ? t.common.save : words.add} />}
+    >
+      <Card title={words.device}>
+        <TextField form={form} name="name" label={words.name} hint={words.nameHint} next="serial" />
+        <TextField
+          form={form}
+          name="serial"
+          label={words.serial}
+          hint={words.serialHint}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          next="capacityTph"
+        />
+        <NumberField
+          form={form}
+          name="capacityTph"
+          label={words.capacity}
+          hint={words.capacityHint}
+          unit={capacity.unit}
+          next="beltLine"
+        />
+      </Card>
+      <Card title={words.place}>
+        <TextField form={form} name="beltLine" label={words.beltLine} next="location" />
+        <TextField
+          form={form}
+          name="location"
+          label={words.location}
+          onSubmitEditing={form.submit}
+        />
+      </Card>
+    </Screen>
+  );
+}

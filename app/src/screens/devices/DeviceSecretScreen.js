@@ -1,0 +1,56 @@
+import { flowOf } from '@conveyor-monitoring/rules/belt';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CopyPanel } from '../../components/CopyPanel';
+import { Screen } from '../../components/Screen';
+import { StatusChip } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { useServerData } from '../../hooks/useServerData';
+import { t } from '../../i18n';
+import { serverUrl } from '../../services/serverAddress';
+
+const words = t.deviceForm;
+const TEST_SPEED_MPS = 2.5;
+const TEST_SHARE_OF_CAPACITY = 0.6;
+
+/** A sample of a belt that is producing. It repeats the last total, so that it books no tonnes. */
+function testCommand({ capacityTph, totalizerT }, secret) {
+  const speedMps = TEST_SPEED_MPS;
+  const flowTph = Number((capacityTph * TEST_SHARE_OF_CAPACITY).toFixed(1));
+  const loadKgPerM = Number((flowTph / flowOf({ loadKgPerM: 1, speedMps })).toFixed(1));
+  const sample = { flowTph, speedMps, loadKgPerM, totalizerT: totalizerT ?? 0, linkOk: true };
+  return [
+    `curl ${serverUrl()}/ingest/samples`,
+    `-H 'Authorization: Bearer ${secret}'`,
+    `-H 'Content-Type: application/json'`,
+    `-d '${JSON.stringify(sample)}'`,
+  ].join(' ');
+}
+
+/** Shows a new or replaced secret. It lives in this route's params only, and goes with them. */
+export function DeviceSecretScreen({ navigation, route }) {
+  const { device, secret } = route.params;
+  const { data: latest = device, stale } = useServerData(`/devices/${device.id}/latest`);
+  return (
+    <Screen
+      title={words.secretTitle}
+      subtitle={device.name}
+      footer={<Button label={t.common.done} onPress={navigation.goBack} />}
+    >
+      <Banner icon="key-variant" title={words.shownOnce} message={words.shownOnceHint} />
+      <Card title={words.secret}>
+        <CopyPanel name={words.secret} value={secret} testID="secret" />
+      </Card>
+      <Card title={words.tryIt} aside={<StatusChip status={latest.status} muted={stale} />}>
+        <Text tone="muted">{words.tryItHint}</Text>
+        <CopyPanel
+          small
+          name={words.command}
+          value={testCommand(latest, secret)}
+          testID="command"
+        />
+      </Card>
+    </Screen>
+  );
+}
