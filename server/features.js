@@ -10,12 +10,25 @@ import { commandRoutes } from './commands/routes.js';
 import { prune } from './db/prune.js';
 import { adminDeviceRoutes } from './devices/admin-routes.js';
 import { deviceRoutes } from './devices/routes.js';
+import { sweepStatuses } from './devices/status-changes.js';
+import { eventRoutes } from './events/routes.js';
 import { serviceRoutes } from './http/service-routes.js';
+import { ingestRoutes } from './ingest/routes.js';
+import { dashboardRoutes } from './production/dashboard-routes.js';
+import { shiftProductionRoutes } from './production/shift-routes.js';
+import { trendRoutes } from './production/trend-routes.js';
+import { shiftRoutes } from './shifts/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
+import { sweepShiftEnds } from './notifications/shift-summaries.js';
 
-export const deviceFeatures = [deviceCommandRoutes];
+export const deviceFeatures = [ingestRoutes, deviceCommandRoutes];
 
 export const userFeatures = [
+  dashboardRoutes,
+  trendRoutes,
+  shiftProductionRoutes,
+  eventRoutes,
+  shiftRoutes,
   serviceRoutes,
   authRoutes,
   deviceRoutes,
@@ -29,4 +42,4 @@ export const userFeatures = [
 ];
 
 /** Each is `(db, nowMs) => Promise`, runs every second, and is safe on several servers at once. */
-export const sweeps = [sweepCommands, prune];
+export const sweeps = [sweepStatuses, sweepCommands, sweepShiftEnds, prune];

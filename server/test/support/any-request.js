@@ -1,0 +1,98 @@
+// Makes a valid request for any route from its OpenAPI description, so that a new route needs
+// something here only if it brings a new kind of id or a new required field.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { askFor, inbox } from './crew.js';
+import { ok, PASSWORD } from './world.js';
+
+const unique = () => randomUUID().slice(0, 8);
+const newEmail = () => `${unique()}@example.com`;
+
+/** By what comes before a path's parameter: makes such a thing in the plant, and gives its id. */
+const IDS = {
+  '/devices': async ({ plant }) => (await plant.addDevice()).id,
+  '/admin/devices': (scene) => IDS['/devices'](scene),
+  '/admin/users': async ({ plant }) => (await plant.addUser('operator')).id,
+  '/admin/users/invites': async ({ admin }) =>
+    ok(await admin.post('/admin/users/invites', { email: newEmail(), role: 'operator' })).invite.id,
+  '/shifts': async ({ plant }) =>
+    (await plant.addShift({ start: '06:00', end: '14:00', active: false })).id,
+  '/commands': async ({ plant, mechanic }) =>
+    ok(await askFor(mechanic, await plant.addDevice())).id,
+  '/ingest/commands': ({ sentCommand }) => sentCommand.id,
+  '/notifications': async ({ owner }) => (await inbox(owner))[0].id,
+};
+
+/** The fields of queries and bodies that carry ids. They are sent even where they are optional. */
+const ID_FIELDS = {
+  deviceId: IDS['/devices'],
+  deviceIds: async (scene) => [await IDS['/devices'](scene)],
+};
+
+/** Sent wherever a route takes them. A required choice that is not here gets its first option. */
+const plainFields = (today) => ({
+  from: today,
+  to: today,
+  shiftDate: today,
+  name: 'Anything',
+  serial: unique(),
+  capacityTph: 1000,
+  email: newEmail(),
+  currentPassword: PASSWORD,
+  newPassword: PASSWORD,
+  token: 'a push token',
+  reason: 'A good reason',
+  ok: true,
+  ...{ start: '06:00', end: '14:00', weekdays: [1], colour: '#1976D2', active: false },
+  ...{ flowTph: 540, speedMps: 2.5, loadKgPerM: 60, totalizerT: 100, linkOk: true },
+});
+
+const firstShape = (schema) => (schema?.anyOf ? firstShape(schema.anyOf[0]) : schema);
+
+function inputsOf(app, { method, url }) {
+  const operation = app.swagger().paths[url.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()];
+  assert.ok(operation, `${method} ${url} is hidden from /openapi.json, so no request can be made.`);
+  const body = firstShape(operation.requestBody?.content['application/json'].schema);
+  return {
+    query: (operation.parameters ?? []).filter((parameter) => parameter.in === 'query'),
+    body:
+      body &&
+      Object.entries(body.properties ?? {}).map(([name, schema]) => ({
+        name,
+        schema,
+        required: body.required?.includes(name),
+      })),
+  };
+}
+
+/** Gives `{ url, body, namesIds }`, about new things in `scene.plant` that `scene.owner` may use. */
+export async function anyRequest({ app, clock }, route, scene) {
+  const lacking = (what) =>
+    assert.fail(`${route.method} ${route.url} needs ${what} in test/support/any-request.js.`);
+  const plain = plainFields(new Date(clock.now()).toISOString().slice(0, 10));
+
+  async function fill(fields) {
+    const values = {};
+    for (const { name, schema, required } of fields) {
+      if (name in ID_FIELDS) values[name] = await ID_FIELDS[name](scene);
+      else if (name in plain) values[name] = plain[name];
+      else if (required) values[name] = schema.enum?.[0] ?? lacking(`a value for "${name}"`);
+    }
+    return values;
+  }
+
+  let path = '';
+  for (const part of route.url.split('/').slice(1)) {
+    const makeId = () => IDS[path]?.(scene) ?? lacking(`an entry in IDS for "${path}"`);
+    path += `/${part.startsWith(':') ? await makeId() : part}`;
+  }
+  const inputs = inputsOf(app, route);
+  const query = await fill(inputs.query);
+  const body = inputs.body && (await fill(inputs.body));
+  return {
+    url: `${path}?${new URLSearchParams(query)}`,
+    body,
+    namesIds:
+      path !== route.url || Object.keys({ ...query, ...body }).some((name) => name in ID_FIELDS),
+  };
+}
