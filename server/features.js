@@ -17,6 +17,7 @@ import { ingestRoutes } from './ingest/routes.js';
 import { dashboardRoutes } from './production/dashboard-routes.js';
 import { shiftProductionRoutes } from './production/shift-routes.js';
 import { trendRoutes } from './production/trend-routes.js';
+import { reportRoutes } from './reports/routes.js';
 import { shiftRoutes } from './shifts/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { sweepShiftEnds } from './notifications/shift-summaries.js';
@@ -39,6 +40,7 @@ export const userFeatures = [
   inviteRoutes,
   commandRoutes,
   notificationRoutes,
+  reportRoutes,
 ];
 
 /** Each is `(db, nowMs) => Promise`, runs every second, and is safe on several servers at once. */

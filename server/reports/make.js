@@ -1,0 +1,52 @@
+// A report is made whole before its first byte is sent. So a failure half-way is an error reply and
+// never a short file, and a slow reader keeps nobody else waiting. A large one waits on disk.
+import { randomUUID } from 'node:crypto';
+import { open, unlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Semaphore } from 'async-mutex';
+import { problems } from '../errors.js';
+
+const SMALL_ROWS = 5000;
+
+async function inMemory(chunks) {
+  const parts = [];
+  for await (const chunk of chunks) parts.push(Buffer.from(chunk));
+  const body = Buffer.concat(parts);
+  return { body, bytes: body.length };
+}
+
+async function onDisk(chunks) {
+  const path = join(tmpdir(), `conveyor-report-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  try {
+    // Without a name, the file lasts only until it is closed, even if the server is killed.
+    await unlink(path);
+    await file.writeFile(chunks);
+    const { size } = await file.stat();
+    return { body: file.createReadStream({ start: 0 }), bytes: size };
+  } catch (error) {
+    await file.close();
+    throw error;
+  }
+}
+
+function lane({ atOnce, mostWaiting, keep }) {
+  const turns = new Semaphore(atOnce);
+  let taken = 0;
+  return async (chunks) => {
+    if (taken >= atOnce + mostWaiting) throw problems.busy();
+    taken += 1;
+    return turns.runExclusive(() => keep(chunks)).finally(() => (taken -= 1));
+  };
+}
+
+/**
+ * Gives `make(chunks, rowCount)`, which runs a generator to its end when its turn comes, and
+ * resolves to `{ body, bytes }`. Small reports never wait behind large ones.
+ */
+export function reportMaker() {
+  const small = lane({ atOnce: 2, mostWaiting: 100, keep: inMemory });
+  const large = lane({ atOnce: 1, mostWaiting: 4, keep: onDisk });
+  return (chunks, rowCount) => (rowCount <= SMALL_ROWS ? small : large)(chunks);
+}
