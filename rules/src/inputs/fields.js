@@ -59,3 +59,12 @@ export const withDateRange = (schema) =>
       path: ['to'],
       error: `A range can cover at most ${MAX_RANGE_DAYS} days.`,
     });
+
+/** An ISO 8601 instant with its zone, read as milliseconds since 1970. */
+export const instant = (label) =>
+  z.iso
+    .datetime({
+      offset: true,
+      error: `${label} must be an ISO 8601 time with its zone, such as 2026-03-01T06:00:00Z.`,
+    })
+    .transform((value) => Date.parse(value));

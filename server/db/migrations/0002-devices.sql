@@ -36,14 +36,14 @@ create table samples (
   primary key (device_key, ts_ms)
 );
 
--- One row for each 1, 15 and 60 minutes with data. `minute` is the start, counted from 1970.
-create table rollups (
+-- One row for each 1, 15 and 60 minutes with data. `minute` is the start, counted from 1970. Each
+-- span has its own table, so that a long report reads few pages.
+create table rollups_1 (
   flow_sum bigint not null,
   speed_sum bigint not null,
   load_sum bigint not null,
   capacity_sum bigint not null,
   device_key integer not null,
-  span integer not null,
   minute integer not null,
   samples integer not null,
   flow_min integer,
@@ -56,8 +56,10 @@ create table rollups (
   empty_minutes smallint not null,
   stop_minutes smallint not null,
   tonnes numeric not null,
-  primary key (device_key, span, minute)
+  primary key (device_key, minute)
 );
+create table rollups_15 (like rollups_1 including all) with (fillfactor = 90);
+create table rollups_60 (like rollups_1 including all) with (fillfactor = 90);
 
 -- Steps that booked tonnes across a silence of over five minutes.
 create table gaps (

@@ -7,3 +7,8 @@ create table schedules (
   shifts jsonb not null,
   primary key (plant_id, from_ms)
 );
+
+create table shift_ids (
+  id uuid primary key,
+  plant_id uuid not null references plants
+);

@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { findDevice, idParams } from '../devices/queries.js';
+import { cursorInput, cursorOf, limitInput, pageOf } from '../http/cursor.js';
+import { iso } from '../http/instants.js';
+
+const KINDS = ['status_change', 'alarm', 'command', 'totalizer_reset'];
+
+const querystring = z.object({
+  before: cursorInput(2).optional(),
+  limit: limitInput,
+  kind: z.enum(KINDS, `The kind must be one of ${KINDS.join(', ')}.`).optional(),
+});
+
+export async function eventRoutes(app) {
+  app.get(
+    '/devices/:id/events',
+    {
+      config: { access: 'plant.read' },
+      schema: { summary: "A device's events, newest first", params: idParams, querystring },
+    },
+    async ({ plant, params, query: { before, limit, kind } }) => {
+      const { key } = await findDevice(app.db, plant.id, params.id);
+      const rows = await app.db
+        .selectFrom('events')
+        .select(['id', 'seq', 'tsMs', 'kind', 'detail'])
+        .where('deviceKey', '=', key)
+        .$if(Boolean(kind), (events) => events.where('kind', '=', kind))
+        .$if(Boolean(before), (events) => events.where(sql`(ts_ms, seq) < (${sql.join(before)})`))
+        .orderBy('tsMs', 'desc')
+        .orderBy('seq', 'desc')
+        .limit(limit + 1)
+        .execute();
+      return pageOf(rows, limit, {
+        present: (row) => ({ id: row.id, ts: iso(row.tsMs), kind: row.kind, detail: row.detail }),
+        cursor: ({ tsMs, seq }) => cursorOf(tsMs, seq),
+      });
+    },
+  );
+}

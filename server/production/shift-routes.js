@@ -1,0 +1,81 @@
+import { addDays, MAX_RANGE_DAYS } from '@conveyor-monitoring/rules/dates';
+import { DAY_MS } from '@conveyor-monitoring/rules/durations';
+import { date, id, withDateRange } from '@conveyor-monitoring/rules/inputs/fields';
+import { wallClock } from '@conveyor-monitoring/rules/zones';
+import { z } from 'zod';
+import { findDevice, idParams as params } from '../devices/queries.js';
+import { problems } from '../errors.js';
+import { iso } from '../http/instants.js';
+import { begunPeriods, loadCalendar } from '../shifts/calendar.js';
+import { shiftInsight } from './shift-insight.js';
+import { COMPARED_DAYS, shiftPace } from './shift-pace.js';
+import { shiftProduction } from './shift-production.js';
+
+const config = { access: 'plant.read' };
+const DAYS_RULE = `days must be a whole number from 1 to ${MAX_RANGE_DAYS}.`;
+
+const datesInput = withDateRange(
+  z.object({
+    from: date.optional(),
+    to: date.optional(),
+    days: z.coerce
+      .number(DAYS_RULE)
+      .int(DAYS_RULE)
+      .min(1, DAYS_RULE)
+      .max(MAX_RANGE_DAYS, DAYS_RULE)
+      .optional(),
+  }),
+);
+
+function datesAskedFor({ from, to, days }, today) {
+  if (days) return [addDays(today, 1 - days), today];
+  if (!from || !to) throw problems.invalid('Give from and to, or days.');
+  return [from, to];
+}
+
+export async function shiftProductionRoutes(app) {
+  const { db, clock } = app;
+
+  app.get(
+    '/devices/:id/shift-production',
+    { config, schema: { summary: 'Production per shift', params, querystring: datesInput } },
+    async ({ plant, params, query }) => {
+      const nowMs = clock.now();
+      const device = await findDevice(db, plant.id, params.id);
+      const [from, to] = datesAskedFor(query, wallClock(plant.timeZone, nowMs).date);
+      const periods = await begunPeriods(db, plant, { from, to, nowMs });
+      return { items: await shiftProduction(db, device, periods, nowMs) };
+    },
+  );
+
+  app.get(
+    '/devices/:id/shift-insight',
+    {
+      config,
+      schema: {
+        summary: 'One shift minute by minute; without `shiftId`, the unscheduled time of the date',
+        params,
+        querystring: z.object({ shiftDate: date, shiftId: id.optional() }),
+      },
+    },
+    async ({ plant, params, query: { shiftDate, shiftId } }) => {
+      const nowMs = clock.now();
+      const device = await findDevice(db, plant.id, params.id);
+      const periods = await begunPeriods(db, plant, { from: shiftDate, to: shiftDate, nowMs });
+      const period = periods.find(({ shift }) => shift?.id === shiftId);
+      if (!period) throw problems.notFound('This shift');
+      return shiftInsight(db, device, period, { timeZone: plant.timeZone, nowMs });
+    },
+  );
+
+  app.get(
+    '/devices/:id/shift-pace',
+    { config, schema: { summary: 'The current shift against its usual pace', params } },
+    async ({ plant, params }) => {
+      const nowMs = clock.now();
+      const device = await findDevice(db, plant.id, params.id);
+      const calendar = await loadCalendar(db, plant, nowMs - COMPARED_DAYS * DAY_MS);
+      return { ...(await shiftPace(db, device, calendar, nowMs)), serverTime: iso(nowMs) };
+    },
+  );
+}

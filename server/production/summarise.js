@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import { columnOf, FIGURES, recordOf, SPANS } from './rollup.js';
+
+/** For each span, the ranges of its rollups that make up the slots, using the longest that fit. */
+function cover(edges) {
+  const ranges = SPANS.map(() => ({ froms: [], tos: [] }));
+  function take(from, to, level) {
+    if (from >= to) return;
+    const span = SPANS[level];
+    const first = Math.ceil(from / span) * span;
+    const last = Math.floor(to / span) * span;
+    if (first >= last) return take(from, to, level + 1);
+    take(from, first, level + 1);
+    const { froms, tos } = ranges[level];
+    if (tos.at(-1) === first) tos.pop();
+    else froms.push(first);
+    tos.push(last);
+    take(last, to, level + 1);
+  }
+  edges.slice(1).forEach((edge, index) => take(edges[index], edge, 0));
+  return ranges;
+}
+
+/**
+ * The one way that history is read. `edges` are ascending minutes, and cut time into slots. Returns
+ * `{ key, slot, ...figures }` for each device and slot that has data.
+ */
+export async function summarise(db, deviceKeys, edges, figures) {
+  if (edges.length < 2) return [];
+  const columns = sql.raw(figures.map(columnOf).join(', '));
+  const aggregates = figures.map((figure) => {
+    const [type, aggregate] = FIGURES[figure];
+    const column = columnOf(figure);
+    return sql.raw(`${aggregate}(${column})::${type === 'smallint' ? 'int' : type} as ${column}`);
+  });
+  // `offset 0` keeps each range an index scan of its own, whatever the planner's statistics say.
+  const stored = cover(edges).map(
+    ({ froms, tos }, level) => sql`
+      select found.* from unnest(${froms}::int[], ${tos}::int[]) as range (first, last), lateral (
+        select minute, ${columns} from ${sql.raw(`rollups_${SPANS[level]}`)}
+        where device_key = device.key and minute >= range.first and minute < range.last offset 0
+      ) as found`,
+  );
+  const open = sql`
+    select open.* from device_latest,
+      json_to_record((live ->> 'open')::json) as open (minute int, ${recordOf(figures)})
+    where device_key = device.key and minute >= ${edges[0]} and minute < ${edges.at(-1)}`;
+
+  const { rows } = await sql`
+    select device.key, slots.* from unnest(${deviceKeys}::int[]) as device (key), lateral (
+      select width_bucket(minute, ${edges}::int[]) - 1 as slot, ${sql.join(aggregates)}
+      from (${sql.join([...stored, open], sql` union all `)}) as rollups
+      group by 1
+    ) as slots`.execute(db);
+  return rows;
+}

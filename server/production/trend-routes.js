@@ -1,0 +1,91 @@
+import { MAX_RANGE_DAYS } from '@conveyor-monitoring/rules/dates';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@conveyor-monitoring/rules/durations';
+import { date, instant } from '@conveyor-monitoring/rules/inputs/fields';
+import { periodsDuring, spanOfDates } from '@conveyor-monitoring/rules/periods';
+import { z } from 'zod';
+import { findDevice, idParams } from '../devices/queries.js';
+import { problems } from '../errors.js';
+import { iso } from '../http/instants.js';
+import { loadCalendar } from '../shifts/calendar.js';
+import { presentPeriod } from '../shifts/present.js';
+import { BUCKET_MINUTES, bucketFor, trendOf } from './trend.js';
+
+const LAST_HOURS = { '1h': 1, '8h': 8, '24h': 24, '7d': 7 * 24, '30d': 30 * 24 };
+// Whole plant days can last an hour more than their number, across a clock change.
+const MAX_RANGE_MS = MAX_RANGE_DAYS * DAY_MS + HOUR_MS;
+const MAX_BUCKETS = 11_000;
+const SHIFT_BANDS_UP_TO_MS = 2 * DAY_MS;
+const MAX_ALARM_MARKS = 500;
+
+const bound = (name) =>
+  z
+    .union([date, instant(name).refine((ms) => ms > Date.UTC(2000) && ms < Date.UTC(2200))], {
+      error: `${name} must be a date, or an ISO 8601 time with its zone.`,
+    })
+    .optional();
+
+const querystring = z.object({
+  from: bound('from'),
+  to: bound('to'),
+  last: z.enum(Object.keys(LAST_HOURS), 'last must be 1h, 8h, 24h, 7d or 30d.').optional(),
+  bucket: z.enum(Object.keys(BUCKET_MINUTES), 'bucket must be 1m, 15m or 1h.').optional(),
+});
+
+function spanAskedFor({ from, to, last }, timeZone, nowMs) {
+  if (last) return [nowMs - LAST_HOURS[last] * HOUR_MS, nowMs];
+  if (!from || !to) throw problems.invalid('Give from and to, or last.');
+  const edge = (value, side) =>
+    typeof value === 'string' ? spanOfDates(timeZone, value, value)[side] : value;
+  const [fromMs, toMs] = [edge(from, 0), edge(to, 1)];
+  if (toMs <= fromMs) throw problems.invalidField('to', 'The end must be after the start.');
+  if (toMs - fromMs > MAX_RANGE_MS) {
+    throw problems.invalidField('to', `A range can cover at most ${MAX_RANGE_DAYS} days.`);
+  }
+  return [fromMs, toMs];
+}
+
+async function alarmsOf(db, { key }, fromMs, toMs) {
+  const rows = await db
+    .selectFrom('events')
+    .select(['tsMs', 'detail'])
+    .where('deviceKey', '=', key)
+    .where('kind', '=', 'alarm')
+    .where((event) => event.between('tsMs', fromMs, toMs))
+    .orderBy('tsMs', 'desc')
+    .limit(MAX_ALARM_MARKS)
+    .execute();
+  return rows.reverse().map(({ tsMs, detail }) => ({ ts: iso(tsMs), type: detail.type }));
+}
+
+async function shiftBands(db, plant, fromMs, toMs) {
+  if (toMs - fromMs > SHIFT_BANDS_UP_TO_MS) return [];
+  const periods = periodsDuring(await loadCalendar(db, plant, fromMs), fromMs, toMs);
+  return periods.filter(({ shift }) => shift).map(presentPeriod);
+}
+
+export async function trendRoutes(app) {
+  const { db, clock } = app;
+
+  app.get(
+    '/devices/:id/telemetry',
+    {
+      config: { access: 'plant.read' },
+      schema: { summary: 'Flow, speed and load over time', params: idParams, querystring },
+    },
+    async ({ plant, params, query }) => {
+      const { timeZone } = plant;
+      const device = await findDevice(db, plant.id, params.id);
+      const [fromMs, toMs] = spanAskedFor(query, timeZone, clock.now());
+      const bucket = query.bucket ?? bucketFor(toMs - fromMs);
+      if ((toMs - fromMs) / MINUTE_MS / BUCKET_MINUTES[bucket] > MAX_BUCKETS) {
+        throw problems.invalidField('bucket', 'This range needs a longer bucket.');
+      }
+      const [trend, shifts, alarms] = await Promise.all([
+        trendOf(db, device, { timeZone, fromMs, toMs, bucket }),
+        shiftBands(db, plant, fromMs, toMs),
+        alarmsOf(db, device, fromMs, toMs),
+      ]);
+      return { bucket, from: iso(fromMs), to: iso(toMs), ...trend, shifts, alarms };
+    },
+  );
+}
