@@ -62,7 +62,7 @@ test('only a speed alarm takes a value, from 0.1 to 10, with a point or a comma'
     assert.deepEqual(parse('set_speed_alarm', nothing).error.issues[0].path, ['value']);
     assert.equal(parse('restart_gateway', nothing).data.value, null);
   }
-  assert.equal(parse('restart_gateway', 3).data.value, null);
+  assert.equal(parse('restart_gateway', 'left over').data.value, null);
 });
 
 test('a code survives small letters, spaces, dashes and look-alikes', () => {

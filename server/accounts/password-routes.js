@@ -5,6 +5,7 @@ import {
   passwordResetInput,
 } from '@conveyor-monitoring/rules/inputs/accounts';
 import { problems } from '../errors.js';
+import { logFault } from '../http/replies-to-errors.js';
 import { resetLetter } from '../mail/letters.js';
 import { sendForPlant } from '../mail/send.js';
 import { checkCode, newCode } from './codes.js';
@@ -43,7 +44,7 @@ export async function passwordRoutes(app) {
       await admit(app, { kind: 'resetRequest', address: ip });
       // The reply does not wait, so that its timing does not tell who has an account.
       const job = mailResetCode(app, body.email)
-        .catch((error) => app.log.error({ stack: error.stack }, error.message))
+        .catch((error) => logFault(app.log, error))
         .finally(() => mailing.delete(job));
       mailing.add(job);
       return { mailConfigured: true };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@conveyor-monitoring/rules/durations';
+import { hashPassword } from '../accounts/passwords.js';
 import { buildServer } from '../build.js';
 import { atOnce, outcome, tally } from './support/crew.js';
 import { createWorld, ok, PASSWORD } from './support/world.js';
@@ -39,7 +40,19 @@ describe('signing up and in', () => {
     assert.equal(outcome(await login(leaver.email, PASSWORD)), '403 account_deactivated');
   });
 
-  test('a server without mail says so to whoever forgot a password', async () => {
+  test('a flood of passwords is turned away, not queued without end', async () => {
+    const results = await Promise.allSettled(Array.from({ length: 205 }, () => hashPassword('x')));
+    assert.deepEqual(
+      results.flatMap(({ reason }) => reason?.code ?? []),
+      Array(5).fill('busy'),
+    );
+  });
+
+  test('a server without mail says so to an inviting admin and to the forgetful', async () => {
+    const { admin } = await world.createPlant();
+    const invite = { email: 'new@example.com', role: 'operator' };
+    const { mailSent, mailProblem } = ok(await admin.post('/admin/users/invites', invite));
+    assert.deepEqual([mailSent, mailProblem], [false, 'not_configured']);
     const reply = await world.caller().post('/auth/forgot-password', { email: 'a@example.com' });
     assert.deepEqual(ok(reply), { mailConfigured: false });
   });

@@ -11,23 +11,18 @@ const speedLimit = decimal(
 
 const request = z.object({
   type: z.enum(COMMAND_TYPES, 'Choose a command.'),
-  value: z.preprocess((value) => (value === '' ? null : value), speedLimit.nullish()).optional(),
+  value: speedLimit.nullish(),
   reason: text('Reason', { min: 5, max: 200 }),
 });
 
-const withValueRule = (schema) =>
-  schema
-    .refine(({ type, value }) => type !== 'set_speed_alarm' || value != null, {
-      path: ['value'],
-      error: 'The speed limit is required.',
-    })
-    .transform((given) => ({
-      ...given,
-      value: given.type === 'set_speed_alarm' ? given.value : null,
-    }));
+// A form may still hold a value that was typed before another command was chosen.
+function withValueIfTaken(given) {
+  if (given?.type === undefined) return given;
+  return { ...given, value: given.type === 'set_speed_alarm' ? (given.value ?? '') : null };
+}
 
-export const commandFormInput = withValueRule(request);
+export const commandFormInput = z.preprocess(withValueIfTaken, request);
 
-export const commandInput = withValueRule(request.extend({ deviceId: id }));
+export const commandInput = z.preprocess(withValueIfTaken, request.extend({ deviceId: id }));
 
 export const rejectionInput = z.object({ reason: text('Reason', { max: 200 }) });
