@@ -48,14 +48,16 @@ async function finishRequests(app) {
 
 /**
  * Opens the database, listens, and keeps deadlines. With neither `databaseUrl` nor `dataDir` in the
- * settings, the database is in memory. `stop()` finishes the requests under way first.
+ * settings, the database is in memory. `prepare(app)` runs before anything is served or swept.
+ * `stop()` finishes the requests under way first.
  */
-export async function startServer(settings, clock = Date) {
+export async function startServer(settings, { clock = Date, prepare } = {}) {
   const db = await openDatabase(settings);
   let app;
   let url;
   try {
     app = await buildServer({ db, clock, mailer: createMailer(settings), settings });
+    await prepare?.(app);
     url = await app.listen({ port: settings.port, host: settings.host });
   } catch (error) {
     await db.destroy();

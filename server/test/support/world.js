@@ -18,13 +18,19 @@ export function ok({ status, body }) {
 
 /**
  * The real server on an empty database, with a clock that moves only when told to. Tests in one
- * file share a world, and each makes a plant of its own.
+ * file share a world, and each makes a plant of its own. `database` gives the `dataDir` or
+ * `databaseUrl` of one that is to outlive the world.
  */
-export async function createWorld({ now = '2026-06-10T10:00:30Z', settings, mailer } = {}) {
+export async function createWorld({
+  now = '2026-06-10T10:00:30Z',
+  settings,
+  mailer,
+  database,
+} = {}) {
   let nowMs = new Date(now).getTime();
   const clock = { now: () => nowMs };
-  const { databaseUrl, drop } = await emptyDatabase();
-  const db = await openDatabase({ databaseUrl });
+  const { databaseUrl, dataDir, drop } = database ?? (await emptyDatabase());
+  const db = await openDatabase({ databaseUrl, dataDir });
   const app = await buildServer({
     db,
     clock,
@@ -125,7 +131,7 @@ export async function createWorld({ now = '2026-06-10T10:00:30Z', settings, mail
     async close() {
       await app.close();
       await db.destroy();
-      await drop();
+      await drop?.();
     },
   };
 }
