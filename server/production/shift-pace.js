@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@conveyor-monitoring/rules/durations';
 import { clipSpans, lengthMs, periodAt, periodsDated } from '@conveyor-monitoring/rules/periods';
 import { plainNumber } from '@conveyor-monitoring/rules/units';
 import Big from 'big.js';
-import { shiftProduction } from './shift-production.js';
+import { gapsInto, shiftProduction } from './shift-production.js';
 import { totalsOf } from './totals.js';
 
 export const COMPARED_DAYS = 7;
@@ -47,9 +47,9 @@ async function usualOf(db, device, calendar, { current, elapsedMs, nowMs }) {
   };
 }
 
-/** Tonnes from a gap were carried before the shift began, so they count but set no pace. */
-function projection({ tonnes, gapTonnes }, elapsedMs, remainingMs) {
-  const toCome = Big(tonnes).minus(gapTonnes).times(remainingMs).div(elapsedMs);
+/** Tonnes that a gap carried in from before the shift count, but set no pace. */
+function projection({ tonnes }, gap, elapsedMs, remainingMs) {
+  const toCome = Big(tonnes).minus(gap.earlier).times(remainingMs).div(elapsedMs);
   return plainNumber(toCome.plus(tonnes), 'mass');
 }
 
@@ -58,8 +58,9 @@ export async function shiftPace(db, device, calendar, nowMs) {
   const current = periodAt(calendar, nowMs);
   const elapsedMs = lengthMs(clipSpans(current.spans, -Infinity, nowMs));
   const remainingMs = lengthMs(current.spans) - elapsedMs;
-  const [[production], usual] = await Promise.all([
+  const [[production], [gap], usual] = await Promise.all([
     shiftProduction(db, device, [current], nowMs),
+    gapsInto(db, device, [current]),
     current.shift && usualOf(db, device, calendar, { current, elapsedMs, nowMs }),
   ]);
   const elapsedMinutes = Math.floor(elapsedMs / MINUTE_MS);
@@ -68,7 +69,7 @@ export async function shiftPace(db, device, calendar, nowMs) {
     ...production,
     elapsedMinutes,
     remainingMinutes: Math.ceil(remainingMs / MINUTE_MS),
-    projectedT: hasPace ? projection(production, elapsedMs, remainingMs) : null,
+    projectedT: hasPace ? projection(production, gap, elapsedMs, remainingMs) : null,
     usual,
   };
 }
