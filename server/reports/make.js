@@ -8,6 +8,7 @@ import { Semaphore } from 'async-mutex';
 import { problems } from '../errors.js';
 
 const SMALL_ROWS = 5000;
+const MOST_ROWS = 100_000;
 
 async function inMemory(chunks) {
   const parts = [];
@@ -35,7 +36,9 @@ function lane({ atOnce, mostWaiting, keep }) {
   const turns = new Semaphore(atOnce);
   let taken = 0;
   return async (chunks) => {
-    if (taken >= atOnce + mostWaiting) throw problems.busy();
+    if (taken >= atOnce + mostWaiting) {
+      throw problems.tooFast('The server is busy with other reports. Try again shortly.');
+    }
     taken += 1;
     return turns.runExclusive(() => keep(chunks)).finally(() => (taken -= 1));
   };
@@ -48,5 +51,10 @@ function lane({ atOnce, mostWaiting, keep }) {
 export function reportMaker() {
   const small = lane({ atOnce: 2, mostWaiting: 100, keep: inMemory });
   const large = lane({ atOnce: 1, mostWaiting: 4, keep: onDisk });
-  return (chunks, rowCount) => (rowCount <= SMALL_ROWS ? small : large)(chunks);
+  return async (chunks, rowCount) => {
+    if (rowCount <= SMALL_ROWS) return small(chunks);
+    if (rowCount <= MOST_ROWS) return large(chunks);
+    const most = MOST_ROWS.toLocaleString('en');
+    throw problems.invalid(`A report can have at most ${most} rows. Choose fewer devices or days.`);
+  };
 }

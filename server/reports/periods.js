@@ -1,28 +1,32 @@
 // A report's type decides which time belongs to a date, and its grouping which of that time shares
 // a row. So the three groupings of one type always come to the same total.
-import { datesIn } from '@conveyor-monitoring/rules/dates';
+import { addDays, datesIn } from '@conveyor-monitoring/rules/dates';
 import {
   clipSpans,
   periodsDated,
-  periodsDuring,
   spanOfDates,
   UNSCHEDULED,
 } from '@conveyor-monitoring/rules/periods';
-
-function cutAtMidnight(calendar, from, to) {
-  const whole = periodsDuring(calendar, ...spanOfDates(calendar.timeZone, from, to));
-  return datesIn(from, to).flatMap((date) => {
-    const day = spanOfDates(calendar.timeZone, date, date);
-    return whole.flatMap(({ shift, spans }) =>
-      clipSpans(spans, ...day).map((span) => ({ shift, date, span })),
-    );
-  });
-}
 
 const wholeShifts = (calendar, from, to) =>
   periodsDated(calendar, from, to).flatMap(({ shift, shiftDate, spans }) =>
     spans.map((span) => ({ shift, date: shiftDate, span })),
   );
+
+function cutAtMidnight(calendar, from, to) {
+  const days = datesIn(from, to).map((date) => ({
+    date,
+    day: spanOfDates(calendar.timeZone, date, date),
+  }));
+  const whole = wholeShifts(calendar, addDays(from, -1), to).sort((a, b) => a.span[0] - b.span[0]);
+  return days.flatMap(({ date, day }) =>
+    whole
+      .filter(({ span }) => span[0] < day[1] && span[1] > day[0])
+      .flatMap(({ shift, span }) =>
+        clipSpans([span], ...day).map((part) => ({ shift, date, span: part })),
+      ),
+  );
+}
 
 const PIECES = { production: cutAtMidnight, shift: wholeShifts };
 
