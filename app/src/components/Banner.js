@@ -11,7 +11,11 @@ const ICONS = { error: 'alert-circle', warning: 'alert', good: 'check-circle' };
 export function Banner({ tone = 'warning', icon, title, message, action, style }) {
   const { tones } = useTheme();
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: tones[tone].container }, style]}>
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tones[tone].container }, style]}
+    >
       <Icon name={icon ?? ICONS[tone] ?? 'information'} tone={tone} />
       <View style={styles.words}>
         {title ? (

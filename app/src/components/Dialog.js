@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/theme';
@@ -11,7 +11,6 @@ export function Dialog({ title, message, buttons, onClose, children }) {
   return (
     <Modal
       isVisible
-      avoidKeyboard
       aria-label={title}
       animationIn="fadeIn"
       animationInTiming={150}
@@ -21,24 +20,28 @@ export function Dialog({ title, message, buttons, onClose, children }) {
       onBackButtonPress={onClose}
       style={styles.modal}
     >
-      <View style={[styles.sheet, { backgroundColor: colors.surfaceVariant }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text variant="titleLarge" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          {message ? <Text variant="bodyLarge">{message}</Text> : null}
-          {children}
-          <Row wrap style={styles.buttons}>
-            {buttons}
-          </Row>
-        </ScrollView>
-      </View>
+      {/* The modal's own `avoidKeyboard` does nothing on Android. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.room}>
+        <View style={[styles.sheet, { backgroundColor: colors.surfaceVariant }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text variant="titleLarge" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {message ? <Text variant="bodyLarge">{message}</Text> : null}
+            {children}
+            <Row wrap style={styles.buttons}>
+              {buttons}
+            </Row>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: SPACE.md },
+  modal: { marginVertical: 0, marginHorizontal: SPACE.md },
+  room: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   sheet: {
     alignSelf: 'center',
     width: '100%',

@@ -41,7 +41,7 @@ export const SwitchRow = bindable(function SwitchRow({ value, onChange, disabled
     <View style={styles.row}>
       <Words {...words} />
       <Switch
-        aria-label={words.label}
+        accessibilityLabel={words.label}
         color={colors.primary}
         value={value}
         onValueChange={onChange}

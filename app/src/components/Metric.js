@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../constants/theme';
+import { FONT, SPACE } from '../constants/theme';
 import { useUnits } from '../hooks/useUnits';
 import { t } from '../i18n';
 import { Text } from './Text';
@@ -8,16 +8,16 @@ import { Text } from './Text';
 const VARIANTS = { small: 'titleMedium', medium: 'titleLarge', large: 'headlineMedium' };
 
 /**
- * A number over its label. With a `quantity`, `value` is metric and shows in the user's units;
+ * A number over its label, or `inline` after it. With a `quantity`, `value` is metric and shows in the user's units;
  * without one it shows as given, with `unit`.
  */
-export function Metric({ label, value, quantity, unit, size = 'medium', tone, style }) {
+export function Metric({ label, value, quantity, unit, size = 'medium', tone, inline, style }) {
   const units = useUnits();
   const number = quantity ? units.number(value, quantity) : (value ?? t.common.noValue);
   const suffix = quantity ? units.label(quantity) : unit;
   return (
-    <View style={style}>
-      <Text variant={VARIANTS[size]} tone={tone} numeric>
+    <View style={[inline && styles.inline, style]}>
+      <Text variant={VARIANTS[size]} tone={tone} numeric style={tone === 'muted' && styles.old}>
         {number}
         {suffix && value != null ? (
           <Text variant="bodySmall" tone="muted" style={styles.unit}>{` ${suffix}`}</Text>
@@ -46,6 +46,14 @@ export function MetricGrid({ columns = 2, children }) {
 const styles = StyleSheet.create({
   // A nested line height would replace the number's on a phone.
   unit: { lineHeight: undefined },
+  // Thin as well as grey, since grey alone is lost in sunlight.
+  old: { fontFamily: FONT.regular },
+  inline: {
+    flexDirection: 'row-reverse',
+    justifyContent: 'space-between',
+    alignItems: 'baseline',
+    gap: SPACE.xs + 2,
+  },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md, marginRight: -SPACE.sm },
   cell: { maxWidth: '100%', paddingRight: SPACE.sm },
 });

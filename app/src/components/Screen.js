@@ -1,10 +1,12 @@
 import { useState } from 'react';
-import { FlatList, Platform, RefreshControl, ScrollView } from 'react-native';
+import { FlatList, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { SPACE } from '../constants/theme';
 import { frameStyles, ScreenFrame } from './ScreenFrame';
 import { EmptyState, Loaded, LoadMore } from './States';
 
 const idOf = (item) => item.id;
+const Gap = () => <View style={styles.gap} />;
 
 function useScrolling({ query, add }) {
   const { colors } = useTheme();
@@ -23,7 +25,13 @@ function useScrolling({ query, add }) {
     ...(Platform.OS === 'web' && { tabIndex: 0 }),
     refreshControl:
       query && Platform.OS !== 'web' ? (
-        <RefreshControl refreshing={pulled} onRefresh={onRefresh} tintColor={colors.primary} />
+        <RefreshControl
+          refreshing={pulled}
+          onRefresh={onRefresh}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surface}
+        />
       ) : undefined,
   };
 }
@@ -49,6 +57,7 @@ export function Screen({ children, scrollRef, scrollEnabled, ...frame }) {
 /** The same over a virtualised list. `empty` holds an `EmptyState`'s props. */
 export function ListScreen({ items, renderItem, header, empty, listProps, ...frame }) {
   const { query } = frame;
+  const scrolling = useScrolling(frame);
   const nothing = () => (empty ? <EmptyState {...empty} /> : null);
   return (
     <ScreenFrame {...frame}>
@@ -56,13 +65,27 @@ export function ListScreen({ items, renderItem, header, empty, listProps, ...fra
         data={items ?? query?.data?.items}
         renderItem={renderItem}
         keyExtractor={idOf}
+        // On Android, clipping takes the keyboard away from a search field in the header.
+        removeClippedSubviews={false}
         ListHeaderComponent={header}
         ListEmptyComponent={query ? <Loaded query={query}>{nothing}</Loaded> : nothing()}
         ListFooterComponent={query?.hasMore ? <LoadMore list={query} /> : null}
         onEndReached={query?.stale ? undefined : query?.loadMore}
-        {...useScrolling(frame)}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponentStyle={styles.footer}
+        {...scrolling}
+        contentContainerStyle={[scrolling.contentContainerStyle, styles.list]}
         {...listProps}
       />
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // A list cannot place an offset that falls in a `gap`, and then mounts every row that it has.
+  list: { gap: 0 },
+  gap: { height: SPACE.md },
+  header: { marginBottom: SPACE.md },
+  footer: { marginTop: SPACE.md },
+});

@@ -29,7 +29,7 @@ function AddButton({ label, icon = 'plus', disabled, onPress }) {
 
 /** What `Screen` and `ListScreen` share: all that stays put while their content scrolls. */
 export function ScreenFrame({ title, subtitle, action, query, add, footer, banner, children }) {
-  const { gradient } = useTheme();
+  const { gradient, colors } = useTheme();
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const [opacity] = useState(() => new Animated.Value(0));
@@ -53,7 +53,11 @@ export function ScreenFrame({ title, subtitle, action, query, add, footer, banne
           </View>
           <Animated.View style={[styles.fill, { opacity }]}>{children}</Animated.View>
           {add && <AddButton {...add} />}
-          {footer && <View style={[frameStyles.column, styles.footer]}>{footer}</View>}
+          {footer && (
+            <View style={[styles.rule, { borderColor: colors.outlineVariant }]}>
+              <View style={[frameStyles.column, styles.footer]}>{footer}</View>
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </LinearGradient>
@@ -70,6 +74,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   banner: { marginHorizontal: SPACE.md, marginBottom: SPACE.sm },
   topmost: { marginTop: SPACE.md },
+  rule: { borderTopWidth: 1 },
   footer: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   // As tall as the button, since Android sends no touch to a child outside its parent.
   addAnchor: { height: 72, marginTop: -72, pointerEvents: 'box-none' },

@@ -40,7 +40,7 @@ export const common = {
   lastUpdated: (when) => `Last updated ${when}`,
   offline: 'No connection to the server',
   offlineHint: 'Changes are blocked until it is back.',
-  offlineReading: 'No connection to the server. Changes are blocked.',
+  offlineReading: 'No connection. Changes are blocked.',
   writeBlocked: 'No connection to the server, so this cannot be sent now.',
   unreachable: 'The server did not answer. Check the connection and try again.',
   loadFailed: 'This could not be loaded',

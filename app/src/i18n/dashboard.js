@@ -13,6 +13,7 @@ export const dashboard = {
   noneWithStatus: (status) => `No device is ${status.toLowerCase()}`,
 
   ofCapacity: (percent, capacity) => `${percent}% of ${capacity}`,
+  month: 'Month',
   speedAlarm: 'Speed alarm',
   readingAge: (span) => `Read ${span} ago`,
   noReading: 'No reading yet',

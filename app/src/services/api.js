@@ -1,7 +1,13 @@
 import { create } from 'axios';
 import { DOWNLOAD_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from '../constants/timing';
 import { nextOrder, noteOnline } from '../stores/connection';
-import { endSession, noteRole, noteServerTime, useSession } from '../stores/session';
+import {
+  adoptSavedTokens,
+  endSession,
+  noteRole,
+  noteServerTime,
+  useSession,
+} from '../stores/session';
 import { ApiFailure, failureOf } from './apiFailure';
 import { serverUrl } from './serverAddress';
 
@@ -40,7 +46,9 @@ async function renewTokens() {
     useSession.setState({ accessToken: tokens.accessToken, refreshToken: tokens.refreshToken });
   } catch (failure) {
     // Only a refusal ends the session. A lost reply or a busy server is tried again later.
-    if (failure.kind === 'refused' && failure.status === 401) endSession('expired');
+    if (failure.kind !== 'refused' || failure.status !== 401) throw failure;
+    if (await adoptSavedTokens()) return;
+    endSession('expired');
     throw failure;
   } finally {
     renewal = null;

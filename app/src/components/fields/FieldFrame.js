@@ -10,7 +10,7 @@ export function FieldFrame({ label, hint, error, style, children }) {
       {label ? <Text variant="titleSmall">{label}</Text> : null}
       {children}
       {error ? (
-        <Text role="alert" tone="error">
+        <Text role="alert" accessibilityLiveRegion="polite" tone="error">
           {error}
         </Text>
       ) : null}

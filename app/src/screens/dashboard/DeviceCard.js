@@ -18,7 +18,7 @@ export const DeviceCard = memo(function DeviceCard({ device, stale, onOpen }) {
   const live = device.status === 'online' && !stale;
   const alarm = live && device.speedAlarm;
   const tone = live ? undefined : 'muted';
-  const small = { size: 'small', tone };
+  const small = { size: 'small', inline: true, tone };
   return (
     <Card onPress={() => onOpen(device.id)} outline={alarm && 'error'} style={styles.card}>
       <Row style={styles.top}>
@@ -38,14 +38,13 @@ export const DeviceCard = memo(function DeviceCard({ device, stale, onOpen }) {
         </View>
       </Row>
 
-      <Row wrap style={styles.values}>
+      <Row spread wrap>
         <Metric
           label={measure.flow}
           value={device.flowTph}
           quantity="flow"
           size="large"
           tone={tone}
-          style={styles.flow}
         />
         <View style={styles.pair}>
           <Metric
@@ -54,54 +53,27 @@ export const DeviceCard = memo(function DeviceCard({ device, stale, onOpen }) {
             value={device.speedMps}
             quantity="speed"
             tone={alarm ? 'error' : tone}
-            style={styles.speed}
           />
-          <Metric
-            {...small}
-            label={measure.load}
-            value={device.loadKgPerM}
-            quantity="load"
-            style={styles.load}
-          />
+          <Metric {...small} label={measure.load} value={device.loadKgPerM} quantity="load" />
         </View>
       </Row>
 
       <FlowGauge device={device} live={live} />
 
-      <Row wrap style={[styles.totals, { borderColor: colors.outlineVariant }]}>
-        <Metric
-          {...small}
-          label={measure.today}
-          value={device.todayT}
-          quantity="mass"
-          style={styles.today}
-        />
-        <Metric
-          {...small}
-          label={measure.month}
-          value={device.monthT}
-          quantity="mass"
-          style={styles.month}
-        />
+      <Row spread wrap style={[styles.totals, { borderColor: colors.outlineVariant }]}>
+        <Metric {...small} label={measure.today} value={device.todayT} quantity="mass" />
+        <Metric {...small} label={t.dashboard.month} value={device.monthT} quantity="mass" />
       </Row>
     </Card>
   );
 });
 
-// Columns have room for a large plant's figures, so they keep still as the digits change.
-const RIGHT_COLUMN = 168;
-
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm + SPACE.xs },
+  card: { gap: SPACE.sm, paddingVertical: SPACE.sm + SPACE.xs },
   top: { alignItems: 'flex-start' },
   names: { flex: 1 },
   tags: { alignItems: 'flex-end', gap: SPACE.xs },
-  values: { alignItems: 'flex-end' },
-  flow: { flexGrow: 1, minWidth: 140 },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', minWidth: RIGHT_COLUMN, maxWidth: '100%' },
-  speed: { minWidth: 80, paddingRight: SPACE.sm },
-  load: { minWidth: 88 },
-  totals: { borderTopWidth: 1, paddingTop: SPACE.sm + SPACE.xs },
-  today: { flexGrow: 1 },
-  month: { minWidth: '51.5%' },
+  // Wide enough for most figures, so that the labels keep still as the digits change.
+  pair: { minWidth: 120, gap: 2 },
+  totals: { borderTopWidth: 1, paddingTop: SPACE.sm, rowGap: SPACE.xs },
 });
