@@ -1,0 +1,62 @@
+// Each release leaves a data folder and a backup in `fixtures/`, which all later ones must open.
+// If an upgrade of PGlite fails here, it would fail on every plant's data folder too.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { brotliDecompressSync } from 'node:zlib';
+import { restore } from '../../backup/restore.js';
+import { assertMatchesRecount } from '../support/recount.js';
+import { createWorld, ok } from '../support/world.js';
+import { contentsOf } from './support/busy-plant.js';
+import { lastingDatabase, newPath } from './support/places.js';
+
+const FIXTURES = fileURLToPath(new URL('./fixtures', import.meta.url));
+
+/** `value` without the fields that later releases have added to `shape`. */
+function cutTo(shape, value) {
+  if (!(shape instanceof Object && value instanceof Object)) return value;
+  if (Array.isArray(value)) return value.map((item, at) => cutTo(shape[at], item));
+  return Object.fromEntries(Object.keys(shape).map((key) => [key, cutTo(shape[key], value[key])]));
+}
+
+async function assertWhole(t, database, folder) {
+  const expected = JSON.parse(readFileSync(join(folder, 'expected.json')));
+  const world = await createWorld({ database, now: expected.nowMs });
+  t.after(() => world.close());
+
+  const contents = await contentsOf(world.db);
+  for (const [table, count] of Object.entries(expected.rowCounts)) {
+    assert.equal(contents[table].length, count, table);
+  }
+  ok(await world.caller().post('/auth/refresh', { refreshToken: expected.refreshToken }));
+  const { accessToken } = ok(await world.caller().post('/auth/login', expected.signIn));
+  for (const [path, reply] of Object.entries(expected.replies)) {
+    assert.deepEqual(cutTo(reply, ok(await world.caller(() => accessToken).get(path))), reply);
+  }
+
+  await world.advance(5000);
+  const sample = { flowTph: 500, speedMps: 2, loadKgPerM: 60, totalizerT: 101 };
+  ok(await world.caller(() => expected.secret).post('/ingest/samples', sample));
+  await assertMatchesRecount(world.db);
+}
+
+for (const release of readdirSync(FIXTURES)) {
+  const folder = join(FIXTURES, release);
+
+  test(`the data folder of release ${release} opens whole`, async (t) => {
+    const dataDir = newPath();
+    mkdirSync(dataDir);
+    const input = brotliDecompressSync(readFileSync(join(folder, 'data.tar.br')));
+    execFileSync('tar', ['-x', '-f', '-'], { cwd: dataDir, input });
+    await assertWhole(t, { dataDir }, folder);
+  });
+
+  test(`a backup by release ${release} restores whole`, async (t) => {
+    const database = await lastingDatabase();
+    await restore(database, join(folder, 'backup.gz'));
+    await assertWhole(t, database, folder);
+  });
+}
