@@ -27,6 +27,13 @@ export async function run(program, args, options) {
 
 export const node = (args, options) => run(process.execPath, args, options);
 
+export function npm(args, options) {
+  const quiet = [...args, '--no-audit', '--no-fund', '--loglevel=error'];
+  // npm names itself to its scripts, which spares a shell on Windows.
+  const program = process.env.npm_execpath;
+  return program ? node([program, ...quiet], options) : run('npm', quiet, options);
+}
+
 /** A long step of the set-up, which shows that it is alive. If `work` gives false, all stops. */
 export async function step(title, work) {
   const startedMs = performance.now();

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { inRoot, node, run, step, textOf } from './programs.js';
+import { inRoot, node, npm, step, textOf } from './programs.js';
 
 const NOT_IN_THE_WEB_BUILD = ['android', 'dist', 'ios', 'node_modules', 'test'];
 const STAMP = inRoot('app', 'dist', 'sources.sha256');
@@ -21,12 +21,7 @@ function isInstalled() {
 /** Installs the locked packages, unless they are all there. */
 export async function install() {
   if (isInstalled()) return;
-  const args = ['ci', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error'];
-  // npm names itself to its scripts, which spares a shell on Windows.
-  const npm = process.env.npm_execpath;
-  await step('Installing packages', () =>
-    npm ? node([npm, ...args], { stdio }) : run('npm', args, { stdio }),
-  );
+  await step('Installing packages', () => npm(['ci', '--include=dev'], { stdio }));
 }
 
 function* filesIn(path, leftOut = []) {
