@@ -1,16 +1,23 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, useTheme } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/theme';
 import { t } from '../i18n';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export const LoadingState = () => (
-  <View style={styles.state}>
-    <ActivityIndicator aria-label={t.common.loading} size={32} />
-  </View>
-);
+export function LoadingState() {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator
+        accessibilityLabel={t.common.loading}
+        size="large"
+        color={colors.primary}
+      />
+    </View>
+  );
+}
 
 /** Says why there is nothing, and what to do next. `action` holds a `Button`'s props. */
 export function EmptyState({ icon, tone = 'primary', title, message, action }) {

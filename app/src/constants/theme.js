@@ -1,10 +1,21 @@
 // The only file that names a colour. Screens read it through Paper's `useTheme()`.
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// The base themes come by path: taken from Paper's index, they would bring all of Paper along.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const RADIUS = { field: 8, card: 12, round: 999 };
 export const TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 680;
+
+/** What the Shift Editor offers. None is a red, amber or green that could be read as a state. */
+export const SHIFT_COLOURS = {
+  blue: '#1976D2',
+  teal: '#00897B',
+  purple: '#5E35B1',
+  pink: '#C2389A',
+  olive: '#827717',
+  brown: '#795548',
+};
 
 // Each weight is a family of its own: Android would swap a weighted custom font for the system's.
 export const FONT = {
@@ -57,6 +68,7 @@ const LIGHT = {
   divider: '#E8EAED',
   gradient: ['#FFFFFF', '#FEFEFE', '#F1F6FC'],
   cardShadow: '0 1px 3px rgba(26, 40, 60, 0.10)',
+  raisedShadow: '0 6px 24px rgba(26, 40, 60, 0.28)',
   pressed: 'rgba(26, 26, 26, 0.08)',
 };
 
@@ -77,16 +89,18 @@ const DARK = {
   divider: '#404040',
   gradient: ['#1A1A1A', '#121212', '#121820'],
   cardShadow: '0 1px 3px rgba(0, 0, 0, 0.4)',
+  raisedShadow: '0 6px 24px rgba(0, 0, 0, 0.7)',
   pressed: 'rgba(255, 255, 255, 0.10)',
 };
 
-function themeOf(base, { tones, gradient, cardShadow, ...palette }, opposite) {
+function themeOf(base, { tones, gradient, cardShadow, raisedShadow, ...palette }, opposite) {
   return {
     ...base,
     fonts: { ...base.fonts, ...fonts },
     tones,
     gradient,
     cardShadow,
+    raisedShadow,
     colors: {
       ...base.colors,
       primary: tones.primary.main,

@@ -6,7 +6,11 @@ import { nextOrder, useConnection, useOffline } from '../stores/connection';
 import { serverNowMs } from '../stores/session';
 import { useOnScreen } from './useOnScreen';
 
+const keyOf = (path, params = {}) => JSON.stringify([path, params]);
 const loadOnce = ({ get }) => get();
+
+/** Brings in the saved reply of `path` ahead of its screen, which then opens without a spinner. */
+export const restoreAhead = (path) => restore(keyOf(path));
 
 /** Fetches now, then every `pollMs` from start to start, with never two requests under way. */
 function startPolling(key, { pollMs, persist, load }, onSettled) {
@@ -53,7 +57,7 @@ function startPolling(key, { pollMs, persist, load }, onSettled) {
  */
 export function useServerData(path, options = {}) {
   const { params, pollMs = POLL_MS, persist = false, keepPrevious, load = loadOnce } = options;
-  const key = path ? JSON.stringify([path, params ?? {}]) : null;
+  const key = path ? keyOf(path, params) : null;
   const onScreen = useOnScreen();
   const offline = useOffline();
   const refreshes = useConnection((connection) => connection.refreshes);

@@ -1,10 +1,11 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@conveyor-monitoring/rules/durations';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { format } from 'date-fns/format';
 import { common } from './common';
 
 /** A `YYYY-MM-DD` date in a date-fns pattern. Noon is in no phone's daylight-saving gap. */
 export const formatDate = (date, pattern = 'EEE d MMM') =>
-  formatInTimeZone(`${date}T12:00:00Z`, '+00:00', pattern);
+  format(toZonedTime(`${date}T12:00:00Z`, '+00:00'), pattern);
 
 const pair = (large, smallCount, small) => (smallCount ? `${large} ${small(smallCount)}` : large);
 

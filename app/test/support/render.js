@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { startSession } from '../../src/stores/session';
@@ -28,3 +28,12 @@ export async function renderScreen(name, { params, user } = {}) {
 }
 
 export const currentRoute = () => navigationRef.getCurrentRoute();
+
+export const fill = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+/** Presses a control, and lets its request and any change of screen finish. */
+export async function tap(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await pass();
+  await pass(1000);
+}
