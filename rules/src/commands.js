@@ -1,5 +1,6 @@
 import { DAY_MS, SECOND_MS } from './durations.js';
 import { can } from './permissions.js';
+import { toDisplay, unitLabel } from './units.js';
 
 export const COMMAND_TYPES = [
   'zero_calibration',
@@ -16,6 +17,13 @@ export const COMMAND_STATES = [
   'expired',
 ];
 export const SPEED_LIMIT_MPS = { min: 0.1, max: 10 };
+
+/** `0.1 to 10 m/s`. Feet per minute are rounded inwards, so that both ends can be typed. */
+export function speedLimitRange(system) {
+  const [min, max] = Object.values(SPEED_LIMIT_MPS).map((mps) => toDisplay(mps, 'speed', system));
+  const ends = system === 'metric' ? [min, max] : [Math.ceil(min), Math.floor(max)];
+  return `${ends.join(' to ')} ${unitLabel('speed', system)}`;
+}
 
 const LASTS_MS = { approved: DAY_MS, sent: 120 * SECOND_MS };
 

@@ -50,7 +50,8 @@ test('a reset and a calibration are confirmed, and a calibration wants a belt se
 });
 
 test('only a speed alarm takes a value, from 0.1 to 10, with a point or a comma', () => {
-  const parse = (type, value) => commandFormInput.safeParse({ type, value, reason: 'New belt' });
+  const parse = (type, value) =>
+    commandFormInput('metric').safeParse({ type, value, reason: 'New belt' });
   fc.assert(
     fc.property(fc.integer({ min: -50, max: 1100 }), fc.constantFrom('.', ','), (cents, mark) => {
       const { data } = parse('set_speed_alarm', (cents / 100).toFixed(2).replace('.', mark));
@@ -83,4 +84,17 @@ test('a code survives small letters, spaces, dashes and look-alikes', () => {
     }),
     seeded,
   );
+});
+
+test('an imperial user types the speed limit in ft/min, and is told its ends in ft/min', () => {
+  const parse = (value) =>
+    commandFormInput('imperial').safeParse({ type: 'set_speed_alarm', value, reason: 'New belt' });
+  assert.deepEqual(
+    ['20', '500', '1968'].map((typed) => parse(typed).data.value),
+    [0.1016, 2.54, 9.99744],
+  );
+  for (const typed of ['19', '1969']) {
+    const [{ message }] = parse(typed).error.issues;
+    assert.equal(message, 'The speed limit must be from 20 to 1968 ft/min.');
+  }
 });

@@ -18,6 +18,8 @@ const presentFor = (user, plant) => (row) => ({
   id: row.id,
   category: row.category,
   ...wordsOf(row, { units: user.units, timeZone: plant.timeZone }),
+  // The status that a device has entered, or the state that a command has.
+  state: row.facts.to ?? row.facts.state ?? null,
   deviceId: row.deviceId,
   commandId: row.commandId,
   read: row.read,

@@ -1,12 +1,34 @@
 import { account } from './account';
+import { codes } from './codes';
+import { commands } from './commands';
 import { common } from './common';
 import { dashboard } from './dashboard';
+import { detail } from './detail';
+import { deviceAdmin } from './deviceAdmin';
 import { deviceForm } from './deviceForm';
+import { events } from './events';
+import { insights } from './insights';
+import { notifications } from './notifications';
+import { profile } from './profile';
+import { shifts } from './shifts';
+import { trends } from './trends';
+import { users } from './users';
 
 /** Every string of the app, by feature. A string with blanks to fill is a function. */
 export const t = {
   account,
+  codes,
+  commands,
   common,
   dashboard,
+  detail,
+  deviceAdmin,
   deviceForm,
+  events,
+  insights,
+  notifications,
+  profile,
+  shifts,
+  trends,
+  users,
 };

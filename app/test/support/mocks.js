@@ -19,6 +19,22 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  setNotificationHandler: () => {},
+  setNotificationChannelAsync: jest.fn(async () => null),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
+// Its polls would be answered in tests of a server that gives no answers. alerts.test.js has the real one.
+jest.mock('../../src/services/pushChannel', () => ({
+  pushChannel: { register() {}, onMessage: () => () => {}, unregister: async () => {} },
+}));
 
 axios.defaults.adapter = stubAdapter;
 

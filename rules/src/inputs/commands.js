@@ -1,19 +1,21 @@
 import { z } from 'zod';
-import { COMMAND_TYPES, SPEED_LIMIT_MPS } from '../commands.js';
+import { COMMAND_TYPES, SPEED_LIMIT_MPS, speedLimitRange } from '../commands.js';
+import { toMetric } from '../units.js';
 import { decimal, id, text } from './fields.js';
 
-const { min, max } = SPEED_LIMIT_MPS;
-const LIMIT_RULE = `The speed limit must be from ${min} to ${max} m/s.`;
-const speedLimit = decimal(
-  'The speed limit',
-  z.number(LIMIT_RULE).min(min, LIMIT_RULE).max(max, LIMIT_RULE),
-);
+function speedLimitIn(system) {
+  const rule = `The speed limit must be from ${speedLimitRange(system)}.`;
+  return decimal('The speed limit', z.number(rule))
+    .transform((typed) => toMetric(typed, 'speed', system))
+    .pipe(z.number(rule).min(SPEED_LIMIT_MPS.min, rule).max(SPEED_LIMIT_MPS.max, rule));
+}
 
-const request = z.object({
-  type: z.enum(COMMAND_TYPES, 'Choose a command.'),
-  value: speedLimit.nullish(),
-  reason: text('Reason', { min: 5, max: 200 }),
-});
+const requestIn = (system) =>
+  z.object({
+    type: z.enum(COMMAND_TYPES, 'Choose a command.'),
+    value: speedLimitIn(system).nullish(),
+    reason: text('Reason', { min: 5, max: 200 }),
+  });
 
 // A form may still hold a value that was typed before another command was chosen.
 function withValueIfTaken(given) {
@@ -21,8 +23,12 @@ function withValueIfTaken(given) {
   return { ...given, value: given.type === 'set_speed_alarm' ? (given.value ?? '') : null };
 }
 
-export const commandFormInput = z.preprocess(withValueIfTaken, request);
+/** Takes the speed limit in the units of `system`, and gives it in m/s. */
+export const commandFormInput = (system) => z.preprocess(withValueIfTaken, requestIn(system));
 
-export const commandInput = z.preprocess(withValueIfTaken, request.extend({ deviceId: id }));
+export const commandInput = z.preprocess(
+  withValueIfTaken,
+  requestIn('metric').extend({ deviceId: id }),
+);
 
 export const rejectionInput = z.object({ reason: text('Reason', { max: 200 }) });

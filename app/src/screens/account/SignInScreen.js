@@ -56,8 +56,22 @@ export function SignInScreen({ navigation }) {
             disabled={form.offline}
             onPress={form.submit}
           />
+          <Button
+            mode="text"
+            label={t.codes.forgot}
+            onPress={() =>
+              navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+            }
+            style={styles.forgot}
+          />
         </Card>
         <View style={styles.others}>
+          <Button
+            mode="outlined"
+            icon="email-open-outline"
+            label={t.codes.joinWithInvite}
+            onPress={() => navigation.navigate('Join')}
+          />
           {health?.signup !== 'closed' && (
             <Button
               mode="outlined"
@@ -85,5 +99,6 @@ const styles = StyleSheet.create({
   brand: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.md },
   logo: { width: 72, height: 72, marginBottom: SPACE.sm },
   centred: { textAlign: 'center' },
+  forgot: { marginVertical: -SPACE.sm },
   others: { gap: SPACE.sm },
 });

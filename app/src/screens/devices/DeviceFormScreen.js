@@ -10,6 +10,7 @@ import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
 import { api } from '../../services/api';
 import { toast } from '../../stores/overlays';
+import { DeviceActions } from './DeviceActions';
 
 const words = t.deviceForm;
 
@@ -84,6 +85,7 @@ export function DeviceFormScreen({ navigation, route }) {
           onSubmitEditing={form.submit}
         />
       </Card>
+      {device && <DeviceActions device={device} form={form} />}
     </Screen>
   );
 }

@@ -1,0 +1,23 @@
+export const notifications = {
+  title: 'Notifications',
+  unread: 'Unread',
+  unreadCount: (count) => `${count} unread`,
+  allRead: 'All read',
+  markAllRead: 'Mark all read',
+  empty: 'No notifications yet',
+  emptyHint: 'Status changes, alarms, commands and shift summaries arrive here.',
+
+  several: (count) => `${count} new alerts`,
+  andMore: (titles, count) => (count ? `${titles} and ${count} more` : titles),
+  dismiss: 'Dismiss alert',
+  channelName: 'Plant alerts',
+
+  permission: {
+    askable: 'Notifications are off on this device',
+    denied: 'Notifications are blocked on this device',
+    hint: 'Alerts still show in the app and land in this list, without a sound.',
+    inBrowser: 'Allow them in the browser’s settings for this site.',
+    turnOn: 'Turn on',
+    openSettings: 'Open settings',
+  },
+};

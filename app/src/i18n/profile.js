@@ -1,0 +1,43 @@
+export const profile = {
+  title: 'Profile',
+  plantTime: (zone) => `Times are in ${zone}`,
+
+  manage: 'Manage',
+  approvalsHint: 'Approve or reject commands',
+  devicesHint: 'Add, edit and retire',
+  usersHint: 'Invite people and set their roles',
+  logHint: 'Who sent what, and why',
+
+  alerts: 'Notify me of',
+  category: {
+    status: { label: 'Status changes', hint: 'A device drops out or comes back' },
+    alarm: { label: 'Alarms', hint: 'A belt runs too fast, or its total jumps' },
+    command: { label: 'Commands', hint: 'Requests to approve, and results of yours' },
+    shiftSummary: { label: 'Shift summaries', hint: 'Each belt’s total when a shift ends' },
+  },
+
+  display: 'Display',
+  units: 'Units',
+  unitSystem: { metric: 'Metric', imperial: 'Imperial' },
+  theme: 'Theme',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+
+  account: 'Account',
+  details: 'Name and contact',
+  displayName: 'Display name',
+  displayNameHint: 'The crew sees this beside your commands and decisions.',
+  contactEmail: 'Contact email (optional)',
+  contactEmailHint: (email) => `Shown to your admins. You still sign in as ${email}.`,
+  saved: 'Profile saved',
+
+  changePassword: 'Change password',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  newPasswordHint: 'At least 8 characters. Your other phones will be signed out.',
+  passwordChanged: 'Password changed',
+
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutHint: 'This phone gets no alerts until you sign in again.',
+  roleChanged: (role) => `Your role is now ${role}.`,
+};

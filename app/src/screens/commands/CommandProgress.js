@@ -1,0 +1,85 @@
+import { canDecide } from '@conveyor-monitoring/rules/commands';
+import { can } from '@conveyor-monitoring/rules/permissions';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { Row } from '../../components/Row';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { COMMAND_LOOK } from '../../constants/commands';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { useServerNow } from '../../hooks/useServerNow';
+import { t } from '../../i18n';
+import { formatSpan } from '../../i18n/time';
+import { refreshShown } from '../../stores/connection';
+import { useSession } from '../../stores/session';
+
+const words = t.commands;
+// The step that a command waits at in each state. One that has finished stays where it was.
+const WAITS_AT = { pending_approval: 1, approved: 2, sent: 3 };
+const SECONDS_SHOWN_MS = 121_000;
+
+function Steps({ command: { state, history } }) {
+  const { tones, colors } = useTheme();
+  const reached = Math.max(...history.map((step) => WAITS_AT[step.state] ?? 0));
+  const { tone } = COMMAND_LOOK[state];
+  function colourOf(index) {
+    if (index === reached) return tones[tone].main;
+    return index < reached ? tones.good.main : colors.outline;
+  }
+  return (
+    <Row aria-hidden gap="xs" style={styles.steps}>
+      {words.steps.map((label, index) => (
+        <View key={label} style={styles.step}>
+          <View style={[styles.bar, { backgroundColor: colourOf(index) }]} />
+          <Text
+            variant={index === reached ? 'labelMedium' : 'bodySmall'}
+            tone={index === reached ? tone : 'muted'}
+            maxFontSizeMultiplier={1.1}
+          >
+            {label}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+function TimeLeft({ expiresAt }) {
+  const leftMs = Math.max(0, Date.parse(expiresAt) - useServerNow());
+  const due = leftMs === 0;
+  useEffect(() => {
+    if (due) refreshShown();
+  }, [due]);
+  const span =
+    leftMs < SECONDS_SHOWN_MS ? t.common.seconds(Math.floor(leftMs / 1000)) : formatSpan(leftMs);
+  return <Tag bare icon="timer-outline" tone="primary" label={words.expiresIn(span)} />;
+}
+
+function standingOf(command, user) {
+  if (canDecide(user, command)) return words.yoursToDecide;
+  const last = command.history.at(-1);
+  if (last.state === 'pending_approval' && can(user.role, 'commands.decide')) {
+    return words.othersToDecide;
+  }
+  return (last.state === 'expired' && last.reason) || words.standing[last.state];
+}
+
+/** How far a command has come, what it waits for, and how long it may still wait. */
+export function CommandProgress({ command }) {
+  const user = useSession((session) => session.user);
+  return (
+    <View style={styles.progress}>
+      <Steps command={command} />
+      <Text>{user && standingOf(command, user)}</Text>
+      {command.expiresAt && <TimeLeft expiresAt={command.expiresAt} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: SPACE.sm },
+  steps: { alignItems: 'flex-start', marginBottom: SPACE.xs },
+  step: { flex: 1, gap: SPACE.xs },
+  bar: { height: 6, borderRadius: RADIUS.round },
+});

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { Card } from '../../components/Card';
+import { SearchField } from '../../components/fields/TextField';
+import { ListScreen } from '../../components/Screen';
+import { Summary } from '../../components/Summary';
+import { StatusChip, Tag } from '../../components/Tag';
+import { useServerData } from '../../hooks/useServerData';
+import { useUnits } from '../../hooks/useUnits';
+import { t } from '../../i18n';
+import { matcherFor } from '../../i18n/search';
+import { useOffline } from '../../stores/connection';
+
+const words = t.deviceAdmin;
+const SEARCH_FROM_DEVICES = 8;
+
+const joined = (...parts) => parts.filter(Boolean).join(' · ');
+
+function AdminDeviceCard({ device, stale, onPress }) {
+  const { name, serial, capacityTph, beltLine, location, retired, status } = device;
+  const { withUnit } = useUnits();
+  const tag = retired ? (
+    <Tag icon="archive-outline" label={words.retired} />
+  ) : (
+    <StatusChip status={status} muted={stale} />
+  );
+  return (
+    <Card onPress={onPress}>
+      <Summary
+        leadsOn
+        title={name}
+        lines={[joined(serial, withUnit(capacityTph, 'flow')), joined(beltLine, location)]}
+        tag={tag}
+        muted={retired}
+      />
+    </Card>
+  );
+}
+
+export function AdminDevicesScreen({ navigation }) {
+  const query = useServerData('/devices', { params: { retired: true } });
+  const offline = useOffline();
+  const [search, setSearch] = useState('');
+  const devices = query.data?.items ?? [];
+  const matches = matcherFor(search);
+  const shown = devices
+    .filter(({ name, serial, beltLine, location }) =>
+      matches(joined(name, serial, beltLine, location)),
+    )
+    .sort((one, other) => one.retired - other.retired);
+
+  const add = {
+    icon: 'plus',
+    label: t.deviceForm.add,
+    disabled: offline,
+    onPress: () => navigation.navigate('DeviceForm'),
+  };
+  // A retired device cannot be changed, and its history is what is left to see.
+  const open = (device) =>
+    device.retired
+      ? navigation.navigate('DeviceDetail', { deviceId: device.id })
+      : navigation.navigate('DeviceForm', { device });
+
+  return (
+    <ListScreen
+      title={words.title}
+      query={query}
+      add={devices.length > 0 && add}
+      header={
+        devices.length >= SEARCH_FROM_DEVICES ? (
+          <SearchField label={words.search} value={search} onChange={setSearch} />
+        ) : null
+      }
+      items={shown}
+      renderItem={({ item }) => (
+        <AdminDeviceCard device={item} stale={query.stale} onPress={() => open(item)} />
+      )}
+      empty={
+        search
+          ? { icon: 'magnify', title: words.noMatch }
+          : { icon: 'speedometer', title: words.empty, message: words.emptyHint, action: add }
+      }
+    />
+  );
+}

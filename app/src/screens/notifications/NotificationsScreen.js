@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { ListScreen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { SPACE } from '../../constants/theme';
+import { usePagedList } from '../../hooks/usePagedList';
+import { useWrite } from '../../hooks/useWrite';
+import { t } from '../../i18n';
+import { api } from '../../services/api';
+import { useInbox } from '../../stores/inbox';
+import { NotificationCard } from './NotificationCard';
+import { PermissionBanner } from './PermissionBanner';
+
+const words = t.notifications;
+const EMPTY = { icon: 'bell-outline', title: words.empty, message: words.emptyHint };
+const renderItem = ({ item }) => <NotificationCard item={item} />;
+
+function UnreadRow({ list: { unread, latest } }) {
+  // Up to the newest one shown, so that one which arrives meanwhile stays unread.
+  const readAll = useWrite(() => api.post('/notifications/read-all', { upTo: latest }));
+  return (
+    <Row spread wrap style={styles.unread}>
+      <Text variant="titleSmall" tone="muted">
+        {unread ? words.unreadCount(unread) : words.allRead}
+      </Text>
+      <Button
+        mode="text"
+        icon="check-all"
+        label={words.markAllRead}
+        busy={readAll.busy}
+        disabled={!unread || readAll.offline}
+        onPress={readAll.run}
+      />
+    </Row>
+  );
+}
+
+export function NotificationsScreen() {
+  const query = usePagedList('/notifications');
+  const permission = useInbox((inbox) => inbox.permission);
+  const header = (
+    <View style={styles.header}>
+      {permission in words.permission && <PermissionBanner permission={permission} />}
+      {query.items.length > 0 && <UnreadRow list={query.data} />}
+    </View>
+  );
+  return (
+    <ListScreen
+      title={words.title}
+      query={query}
+      header={header}
+      renderItem={renderItem}
+      empty={EMPTY}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md },
+  unread: { marginVertical: -SPACE.sm },
+});

@@ -1,0 +1,49 @@
+// What a notification says as an alert, and where it leads.
+import { notificationLook } from '../../constants/notifications';
+import { t } from '../../i18n';
+import { navigationRef } from '../../navigation/navigationRef';
+import { api } from '../../services/api';
+import { refreshShown } from '../../stores/connection';
+import { dismissAlert } from '../../stores/inbox';
+
+const TITLES_SHOWN = 2;
+
+const subjectOf = ({ id, category, commandId, deviceId }) =>
+  commandId ?? (category === 'status' ? deviceId : id);
+
+export function targetOf({ commandId, deviceId }) {
+  if (commandId) return { name: 'Command', params: { commandId } };
+  if (deviceId) return { name: 'DeviceDetail', params: { deviceId } };
+  return { name: 'Tabs', params: { screen: 'Reports' } };
+}
+
+/**
+ * One alert for all that arrived together. News of a command or of a device's status replaces the
+ * earlier news of it. `data` is for `openAlert`.
+ */
+export function alertOf(arrivals) {
+  const news = [...new Map(arrivals.map((item) => [subjectOf(item), item])).values()];
+  const { id } = arrivals[0];
+  if (news.length === 1) {
+    const [item] = news;
+    const data = { target: targetOf(item), readIds: arrivals.map((each) => each.id) };
+    return { id, title: item.title, body: item.body, look: notificationLook(item), data };
+  }
+  const named = news.slice(-TITLES_SHOWN).reverse();
+  const titles = named.map(({ title }) => title).join(', ');
+  return {
+    id,
+    title: t.notifications.several(news.length),
+    body: t.notifications.andMore(titles, news.length - named.length),
+    look: { icon: 'bell-ring', tone: 'warning' },
+    data: { target: { name: 'Tabs', params: { screen: 'Notifications' } }, readIds: [] },
+  };
+}
+
+/** Goes to the target without waiting for the server. Offline, the notifications stay unread. */
+export function openAlert({ target: { name, params }, readIds }) {
+  dismissAlert();
+  navigationRef.navigate(name, params, { pop: name === 'Tabs' });
+  if (readIds.length === 0) return;
+  Promise.allSettled(readIds.map((id) => api.post(`/notifications/${id}/read`))).then(refreshShown);
+}
