@@ -13,6 +13,17 @@ export const inRoot = (...names) => join(fileURLToPath(new URL('..', import.meta
 /** A file that is not there reads as empty. */
 export const textOf = (file) => (existsSync(file) ? readFileSync(file, 'utf8') : '');
 
+/** npm signals only the shell that it runs a script in, and Debian's dies without passing it on. */
+export function stopWithNpm() {
+  if (!process.env.npm_lifecycle_event) return;
+  const shell = process.ppid;
+  const watching = setInterval(() => {
+    if (process.ppid === shell) return;
+    clearInterval(watching);
+    process.kill(process.pid, 'SIGTERM');
+  }, 100).unref();
+}
+
 /** Runs a program, and says whether it succeeded. A signal ends it first, and then this process. */
 export async function run(program, args, options) {
   const child = spawn(program, args, { cwd: inRoot(), stdio: 'inherit', ...options });

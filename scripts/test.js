@@ -2,6 +2,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { stopWithNpm } from './programs.js';
 import { install } from './set-up.js';
 import { SUITES, testsIn } from './suites.js';
 
@@ -16,6 +17,7 @@ if (!named.every(canRun)) {
   process.exit(1);
 }
 
+stopWithNpm();
 await install();
 const reports = mkdtempSync(join(tmpdir(), 'conveyor-reports-'));
 const results = [];
