@@ -5,7 +5,12 @@ import { useUnits } from '../hooks/useUnits';
 import { t } from '../i18n';
 import { Text } from './Text';
 
-const VARIANTS = { small: 'titleMedium', medium: 'titleLarge', large: 'headlineMedium' };
+const VARIANTS = {
+  small: 'titleMedium',
+  medium: 'titleLarge',
+  large: 'headlineMedium',
+  hero: 'displaySmall',
+};
 
 /**
  * A number over its label, or `inline` after it. With a `quantity`, `value` is metric and shows in the user's units;

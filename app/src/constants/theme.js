@@ -5,6 +5,7 @@ import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/style
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const RADIUS = { field: 8, card: 12, round: 999 };
 export const TOUCH_SIZE = 44;
+export const HEADER_HEIGHT = 56;
 export const MAX_CONTENT_WIDTH = 680;
 
 /** What the Shift Editor offers. None is a red, amber or green that could be read as a state. */

@@ -29,7 +29,8 @@ function formattersFor({ timeZone, utcOffsetMinutes }) {
   }
 
   const when = (instant) => (date(instant) === today() ? time(instant) : dateTime(instant));
-  return { timeZone, offsetAt, date, time, today, day, dateTime, when };
+  const hours = ({ startsAt, endsAt }) => `${time(startsAt)}–${time(endsAt)}`;
+  return { timeZone, offsetAt, date, time, today, day, dateTime, when, hours };
 }
 
 function sharedFormatters(plant) {

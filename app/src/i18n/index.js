@@ -10,6 +10,7 @@ import { events } from './events';
 import { insights } from './insights';
 import { notifications } from './notifications';
 import { profile } from './profile';
+import { reports } from './reports';
 import { shifts } from './shifts';
 import { trends } from './trends';
 import { users } from './users';
@@ -28,6 +29,7 @@ export const t = {
   insights,
   notifications,
   profile,
+  reports,
   shifts,
   trends,
   users,

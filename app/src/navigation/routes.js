@@ -18,6 +18,11 @@ export const TABS = {
     icon: 'calendar-clock',
     load: () => require('../screens/shifts/ShiftsScreen').ShiftsScreen,
   },
+  Reports: {
+    label: t.reports.title,
+    icon: 'file-chart',
+    load: () => require('../screens/reports/ReportsScreen').ReportsScreen,
+  },
   Notifications: {
     label: t.notifications.title,
     icon: 'bell',
@@ -40,6 +45,10 @@ export const SIGNED_IN_SCREENS = {
   ShiftEditor: {
     needs: 'shifts.edit',
     load: () => require('../screens/shifts/ShiftEditorScreen').ShiftEditorScreen,
+  },
+  Report: { load: () => require('../screens/reports/ReportScreen').ReportScreen },
+  ReportDevices: {
+    load: () => require('../screens/reports/ReportDevicesScreen').ReportDevicesScreen,
   },
   DeviceForm: {
     needs: 'devices.manage',

@@ -60,6 +60,8 @@ export const withDateRange = (schema) =>
       error: `A range can cover at most ${MAX_RANGE_DAYS} days.`,
     });
 
+export const dateRangeInput = withDateRange(z.object({ from: date, to: date }));
+
 /** An ISO 8601 instant with its zone, read as milliseconds since 1970. */
 export const instant = (label) =>
   z.iso

@@ -1,0 +1,58 @@
+export const detail = {
+  title: 'Device',
+  edit: 'Edit device',
+
+  now: 'Now',
+  lastReading: 'Last reading',
+  since: (when) => `since ${when}`,
+  speedWithLimit: (limit) => `Speed, limit ${limit}`,
+  facts: {
+    serial: 'Serial',
+    beltLine: 'Belt line',
+    location: 'Location',
+    capacity: 'Capacity',
+    limit: 'Speed limit',
+    totalizer: 'Totalizer',
+  },
+  noLimit: 'Not set',
+  about: (name) => `About ${name}`,
+
+  retired: {
+    title: 'This device is retired',
+    message: 'It sends no new readings. Its history is kept.',
+  },
+  neverSeen: {
+    title: 'Waiting for the first reading',
+    message: 'Values appear once its gateway is set up with the device secret.',
+  },
+  linkDown: {
+    title: 'The gateway cannot reach the scale',
+    message: 'Check the scale’s power and its cable to the gateway.',
+  },
+  silent: (when) => ({
+    title: `Nothing received since ${when}`,
+    message: 'Check the gateway’s power and its network.',
+  }),
+  speedAlarm: (when, limit) => ({
+    title: `Speed alarm since ${when}`,
+    message: `It clears after 60 s below ${limit}.`,
+  }),
+
+  soFar: 'So far this shift',
+  soFarUnscheduled: 'Outside shifts today',
+  headingFor: 'Heading for',
+  usualTotal: (shifts) =>
+    shifts ? `Usual, last ${shifts === 1 ? 'shift' : `${shifts} shifts`}` : 'No usual total yet',
+  pace: {
+    ahead: (percent) => `${percent}% ahead of usual`,
+    behind: (percent) => `${percent}% behind usual`,
+    level: () => 'On usual pace',
+  },
+  gone: (span) => `${span} gone`,
+  left: (span) => `${span} left`,
+  stoodStill: (span) => `Stopped for ${span}`,
+  noStops: 'No stops',
+  noDataFor: (span) => `no data for ${span}`,
+  usualStops: (span) => `It usually stops for ${span} in the whole shift`,
+  gapTonnes: (mass) => `Includes ${mass} counted across a silence that began before the start.`,
+};

@@ -1,0 +1,47 @@
+export const events = {
+  title: 'Events',
+  filter: 'Kind of event',
+  kinds: {
+    all: 'All',
+    status_change: 'Status',
+    alarm: 'Alarms',
+    command: 'Commands',
+    totalizer_reset: 'Resets',
+  },
+  none: {
+    all: 'No events yet',
+    status_change: 'No status changes',
+    alarm: 'No alarms',
+    command: 'No commands',
+    totalizer_reset: 'No totalizer resets',
+  },
+  noneHint: 'Status changes, alarms, commands and totalizer resets appear here as they happen.',
+  showAll: 'Show all events',
+
+  became: { online: 'Came online', disconnected: 'Disconnected', offline: 'Went offline' },
+  speedAlarm: 'Speed alarm',
+  overLimit: (speed, limit) => `The belt ran at ${speed}, over its limit of ${limit}.`,
+  leap: 'Totalizer jumped',
+  leapOf: (jump) => `It rose by ${jump}, more than the belt can carry, so that was not counted.`,
+  reset: 'Totalizer reset',
+  resetOf: (from, to) => `It fell from ${from} to ${to}.`,
+  recovered: (when) => `The reading recovered at ${when}.`,
+
+  command: {
+    pending_approval: (command) => `${command} requested`,
+    approved: (command) => `${command} approved`,
+    rejected: (command) => `${command} rejected`,
+    sent: (command) => `${command} sent`,
+    acknowledged: (command) => `${command} acknowledged`,
+    failed: (command) => `${command} failed`,
+    expired: (command) => `${command} expired`,
+    late_result: (command) => `${command} answered after it expired`,
+  },
+  commandNames: {
+    zero_calibration: () => 'Zero calibration',
+    reset_totalizer: () => 'Totalizer reset',
+    restart_gateway: () => 'Gateway restart',
+    set_speed_alarm: (limit) => `Speed limit of ${limit}`,
+  },
+  by: (name) => `By ${name}`,
+};

@@ -1,0 +1,23 @@
+export const insights = {
+  week: 'Shifts, last 7 days',
+  days: 'Day',
+  perDay: (unit) => `${unit} a day`,
+  inProgress: 'In progress',
+  stopped: (span) => `${span} stopped`,
+  thousands: (count) => `${count}k`,
+  millions: (count) => `${count}M`,
+
+  produced: 'Produced',
+  rate: 'Average while producing',
+  timeline: 'What the belt did',
+  noData: 'No data',
+  percent: (percent) => `${percent}%`,
+  byHour: { metric: 'Tonnes by hour', imperial: 'Short tons by hour' },
+  stops: 'Stops',
+  stopCount: (count, span) => `${count} ${count === 1 ? 'stop' : 'stops'} · ${span}`,
+  longest: 'Longest',
+  noStops: 'The belt did not stop.',
+  noStopsKnown: 'No stop was seen while the device was reporting.',
+  showAllStops: (count) => `Show all ${count} stops`,
+  showInTrends: 'Show in the trend chart',
+};

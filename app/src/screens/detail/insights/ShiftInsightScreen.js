@@ -1,0 +1,36 @@
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { t } from '../../../i18n';
+import { HoursCard } from './HoursCard';
+import { StopsCard } from './StopsCard';
+import { SummaryCard } from './SummaryCard';
+import { TimelineCard } from './TimelineCard';
+import { useShiftInsight } from './useShiftInsight';
+
+export function ShiftInsightScreen({ navigation, route }) {
+  const { deviceId, deviceName, period } = route.params;
+  const query = useShiftInsight(deviceId, period, { persist: true });
+
+  function showInTrends() {
+    const { shiftName, startsAt, endsAt } = query.data ?? period;
+    navigation.popTo('DeviceDetail', { deviceId, trendPeriod: { shiftName, startsAt, endsAt } });
+  }
+
+  return (
+    <Screen
+      title={period.shiftName}
+      subtitle={deviceName}
+      query={query}
+      footer={<Button icon="chart-line" label={t.insights.showInTrends} onPress={showInTrends} />}
+    >
+      {(insight) => (
+        <>
+          <SummaryCard insight={insight} stale={query.stale} />
+          <TimelineCard insight={insight} />
+          <HoursCard insight={insight} />
+          <StopsCard insight={insight} />
+        </>
+      )}
+    </Screen>
+  );
+}

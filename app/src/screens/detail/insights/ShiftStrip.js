@@ -1,0 +1,120 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { ShiftDot } from '../../../components/ShiftDot';
+import { Loaded } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { RADIUS, SPACE } from '../../../constants/theme';
+import { usePlantTime } from '../../../hooks/usePlantTime';
+import { useServerData } from '../../../hooks/useServerData';
+import { useUnits } from '../../../hooks/useUnits';
+import { t } from '../../../i18n';
+import { formatMinutes } from '../../../i18n/time';
+import { DayColumn } from './DayColumn';
+import { INSIGHT_POLL_MS } from './useShiftInsight';
+import { daysOf, STRIP_DAYS } from './week';
+
+function PeriodRow({ period, onPress }) {
+  const { hours } = usePlantTime();
+  const units = useUnits();
+  const { shiftId, inProgress, runMinutes, stopMinutes } = period;
+  const stops = stopMinutes > 0 ? t.insights.stopped(formatMinutes(stopMinutes)) : t.detail.noStops;
+  const timing = inProgress ? t.insights.inProgress : shiftId && hours(period);
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <ShiftDot colour={period.colour} />
+      <View style={styles.words}>
+        <Row spread>
+          <Text variant="titleSmall" numberOfLines={1} style={styles.words}>
+            {period.shiftName}
+          </Text>
+          <Text variant="titleSmall" numeric>
+            {units.withUnit(period.tonnes, 'mass')}
+          </Text>
+        </Row>
+        <Row spread>
+          <Text variant="bodySmall" tone={inProgress ? 'primary' : 'muted'}>
+            {timing}
+          </Text>
+          <Text variant="bodySmall" tone="muted">
+            {runMinutes + stopMinutes > 0 ? stops : t.insights.noData}
+          </Text>
+        </Row>
+      </View>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+function Week({ periods, today, onOpen }) {
+  const [picked, setPicked] = useState(null);
+  const days = daysOf(periods, today);
+  const begun = days.filter((day) => day.periods.length > 0);
+  const chosen = begun.find(({ date }) => date === picked) ?? begun.at(-1);
+  const mostTonnes = Math.max(...days.map(({ tonnes }) => tonnes));
+  return (
+    <View style={styles.week}>
+      <Row role="radiogroup" aria-label={t.insights.days} style={styles.days}>
+        {days.map((day) => (
+          <DayColumn
+            key={day.date}
+            day={day}
+            mostTonnes={mostTonnes}
+            chosen={day === chosen}
+            isToday={day.date === today}
+            onPress={() => setPicked(day.date)}
+          />
+        ))}
+      </Row>
+      <Divider />
+      <View>
+        {chosen?.periods.map((period) => (
+          <PeriodRow key={String(period.shiftId)} period={period} onPress={() => onOpen(period)} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Production per shift over the week. A day lists its shifts, and each of those opens. */
+export const ShiftStrip = memo(function ShiftStrip({ deviceId, onOpen }) {
+  const { date } = usePlantTime();
+  const units = useUnits();
+  const query = useServerData(`/devices/${deviceId}/shift-production`, {
+    params: { days: STRIP_DAYS },
+    pollMs: INSIGHT_POLL_MS,
+    persist: true,
+  });
+  const unit = (
+    <Text variant="bodySmall" tone="muted">
+      {t.insights.perDay(units.label('mass'))}
+    </Text>
+  );
+  return (
+    <Card title={t.insights.week} aside={unit} style={styles.card}>
+      <Loaded query={query}>
+        {({ items }) => <Week periods={items} today={date(query.updatedAtMs)} onOpen={onOpen} />}
+      </Loaded>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACE.sm, gap: SPACE.sm },
+  week: { gap: SPACE.sm },
+  days: { gap: 0, alignItems: 'stretch', marginHorizontal: -SPACE.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    marginHorizontal: -SPACE.sm,
+    padding: SPACE.sm,
+    paddingRight: 0,
+    borderRadius: RADIUS.field,
+  },
+  words: { flex: 1 },
+});

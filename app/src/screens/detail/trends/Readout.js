@@ -1,0 +1,75 @@
+import { MINUTE_MS } from '@conveyor-monitoring/rules/durations';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { RADIUS, SPACE } from '../../../constants/theme';
+import { usePlantTime } from '../../../hooks/usePlantTime';
+import { t } from '../../../i18n';
+import { formatMinutes } from '../../../i18n/time';
+import { CHART_TEXT, READOUT_HEIGHT } from './layout';
+
+const Line = (props) => <Text {...CHART_TEXT} {...props} />;
+
+function Range({ plot: { fromMs, toMs, columnMs } }) {
+  const { date, dateTime, time } = usePlantTime();
+  const until = date(toMs) === date(fromMs) ? time(toMs) : dateTime(toMs);
+  return (
+    <View style={styles.box}>
+      <Line variant="titleSmall">{`${dateTime(fromMs)} – ${until}`}</Line>
+      <Line variant="bodySmall" tone="muted">
+        {t.trends.averages(formatMinutes(columnMs / MINUTE_MS))}
+      </Line>
+      <Row gap="xs">
+        <Icon name="gesture-swipe-horizontal" size={16} />
+        <Line variant="bodySmall" tone="muted">
+          {t.trends.hint}
+        </Line>
+      </Row>
+    </View>
+  );
+}
+
+/** The range on show, or the values at the cursor: above the lanes, where no hand covers them. */
+export function Readout({ plot, reading, onClear }) {
+  const { tones } = useTheme();
+  if (!reading) return <Range plot={plot} />;
+  const { when, alarm, measures } = reading;
+  const { container } = tones[alarm ? 'error' : 'primary'];
+  return (
+    <Touchable
+      testID="reading"
+      accessibilityHint={t.trends.clear}
+      onPress={onClear}
+      style={[styles.box, styles.reading, { backgroundColor: container }]}
+    >
+      <Row>
+        <Line variant="labelMedium" tone={alarm ? 'error' : 'primary'} numeric style={styles.grow}>
+          {alarm ? `${alarm} · ${when}` : when}
+        </Line>
+        <Icon name="close" size={16} />
+      </Row>
+      <Row gap="xs" style={styles.values}>
+        {measures.length === 0 && <Line tone="muted">{t.trends.noData}</Line>}
+        {measures.map(({ name, average, peak }) => (
+          <View key={name} style={styles.value}>
+            <Line variant="titleSmall">{average}</Line>
+            <Line variant="bodySmall" tone="muted">
+              {peak}
+            </Line>
+          </View>
+        ))}
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { height: READOUT_HEIGHT, justifyContent: 'center', gap: 2 },
+  reading: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.field },
+  grow: { flex: 1 },
+  values: { minHeight: 36 },
+  value: { flexGrow: 1, minWidth: '31%' },
+});

@@ -1,0 +1,68 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { Card } from '../../../components/Card';
+import { EmptyState, Loaded } from '../../../components/States';
+import { Tag } from '../../../components/Tag';
+import { SPACE } from '../../../constants/theme';
+import { useServerData } from '../../../hooks/useServerData';
+import { t } from '../../../i18n';
+import { CHART_HEIGHT } from './layout';
+import { RangePicker } from './RangePicker';
+import { FIRST_RANGE, pollMsOf } from './ranges';
+import { TrendChart } from './TrendChart';
+
+/** A new `period` takes the chart over, until another range is picked. */
+export const TrendsCard = memo(function TrendsCard({ deviceId, online, period, ...limits }) {
+  const [picked, setPicked] = useState({ range: FIRST_RANGE, after: undefined });
+  const [width, setWidth] = useState(0);
+  const showsShift = Boolean(period) && picked.after !== period;
+  const range = showsShift ? { from: period.startsAt, to: period.endsAt } : picked.range;
+  const query = useServerData(`/devices/${deviceId}/telemetry`, {
+    params: range,
+    pollMs: pollMsOf(range),
+    keepPrevious: true,
+    persist: range.last === FIRST_RANGE.last,
+  });
+  const { data, loading, stale } = query;
+
+  let aside = null;
+  if (loading && data) aside = <ActivityIndicator aria-label={t.common.loading} size={18} />;
+  else if (showsShift) aside = <Tag tone="primary" label={period.shiftName} />;
+  else if (data && range.last && online && !stale) {
+    aside = <Tag tone="good" icon="access-point" label={t.trends.live} />;
+  }
+
+  function draw(trend) {
+    if (!trend.summary) {
+      return <EmptyState icon="chart-line" title={t.trends.empty} message={t.trends.emptyHint} />;
+    }
+    return width > 0 && <TrendChart trend={trend} width={width} muted={stale} {...limits} />;
+  }
+
+  // A covered screen measures as nothing in a browser.
+  const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
+  return (
+    <Card
+      title={t.trends.title}
+      aside={<View style={styles.aside}>{aside}</View>}
+      style={styles.card}
+    >
+      <RangePicker
+        range={range}
+        showsShift={showsShift}
+        onChange={(next) => setPicked({ range: next, after: period })}
+      />
+      <View testID="trend" onLayout={measure} style={data?.summary !== null && styles.reserved}>
+        <Loaded query={query}>{draw}</Loaded>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm + SPACE.xs },
+  aside: { minHeight: SPACE.lg, maxWidth: '65%', justifyContent: 'center' },
+  // What lies below keeps still as the chart loads.
+  reserved: { minHeight: CHART_HEIGHT, justifyContent: 'center' },
+});

@@ -1,0 +1,16 @@
+// Fixed heights, since the cursor and the shift bands are laid over all three lanes at once.
+export const READOUT_HEIGHT = 64;
+export const LANE_TITLE_HEIGHT = 34;
+export const LANE_HEIGHTS = { flow: 112, speed: 64, load: 64 };
+export const LANES_HEIGHT = Object.values(LANE_HEIGHTS).reduce(
+  (sum, height) => sum + LANE_TITLE_HEIGHT + height,
+  0,
+);
+export const TIME_AXIS_HEIGHT = 22;
+export const SHIFT_RIBBON_HEIGHT = 20;
+export const VALUE_AXIS_WIDTH = 34;
+export const CHART_HEIGHT =
+  READOUT_HEIGHT + LANES_HEIGHT + TIME_AXIS_HEIGHT + 2 * SHIFT_RIBBON_HEIGHT;
+
+/** The chart's text grows only as far as those heights allow. */
+export const CHART_TEXT = { maxFontSizeMultiplier: 1.15, numberOfLines: 1 };

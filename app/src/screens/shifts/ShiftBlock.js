@@ -1,0 +1,54 @@
+import { DAY_MINUTES, endsNextDay, WEEKDAY_NAMES } from '@conveyor-monitoring/rules/shifts';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { SPACE } from '../../constants/theme';
+import { useShiftColour } from '../../hooks/useShiftColour';
+import { t } from '../../i18n';
+
+const NAMED_FROM_MINUTES = 240;
+// Alpha, as hex. A tint keeps the name readable on any colour that a shift was given.
+const TINT = { resting: '2E', onNow: '5C' };
+
+export const shareOfDay = (minutes) => `${(100 * minutes) / DAY_MINUTES}%`;
+
+/** The part of a shift that falls on one day. An edge cut by midnight is left square. */
+export function ShiftBlock({ block: { shift, startsOn, from, to, carriedOver }, onNow, onEdit }) {
+  const colour = useShiftColour()(shift.colour);
+  const Frame = onEdit ? Touchable : View;
+  const spoken = t.shifts.block(shift, WEEKDAY_NAMES[startsOn - 1]);
+  const runsOn = !carriedOver && endsNextDay(shift) && shift.end !== '00:00';
+  const look = {
+    backgroundColor: colour + (onNow ? TINT.onNow : TINT.resting),
+    borderColor: onNow ? colour : 'transparent',
+  };
+  return (
+    <View style={[styles.place, { left: shareOfDay(from), width: shareOfDay(to - from) }]}>
+      <Frame
+        accessible
+        aria-label={onNow ? `${spoken}, ${t.shifts.now}` : spoken}
+        {...(onEdit ? { onPress: () => onEdit(shift) } : { role: 'img' })}
+        style={[styles.block, look, carriedOver && styles.carriedOver, runsOn && styles.runsOn]}
+      >
+        {to - from >= NAMED_FROM_MINUTES && (
+          <Text
+            variant={onNow ? 'labelMedium' : 'bodySmall'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.name}
+          >
+            {shift.name}
+          </Text>
+        )}
+      </Frame>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', top: 0, bottom: 0, minWidth: 6, paddingHorizontal: 1 },
+  block: { flex: 1, justifyContent: 'center', borderWidth: 2, borderRadius: 8 },
+  carriedOver: { borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  runsOn: { borderRightWidth: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+  name: { textAlign: 'center', paddingHorizontal: SPACE.xs / 2 },
+});
