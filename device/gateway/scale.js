@@ -1,3 +1,4 @@
+import { measuredSampleInput } from '@conveyor-monitoring/rules/inputs/samples';
 import { busesFor } from './bus.js';
 import { decode, MEASURES, TYPES } from './registers.js';
 
@@ -19,9 +20,10 @@ async function readWords(request, measure, register) {
 
 /** Why these values cannot be posted, or null. Scales signal a fault with NaN. */
 export function faultIn(reading) {
-  const broken = MEASURES.find((measure) => !Number.isFinite(reading[measure]));
-  if (broken) return `The scale gives ${reading[broken]} for ${broken}.`;
-  return reading.totalizerT < 0 ? 'The scale gives a negative totalizerT.' : null;
+  const [measure] = measuredSampleInput.safeParse(reading).error?.issues[0].path ?? [];
+  if (!measure) return null;
+  const value = Number.isFinite(reading[measure]) ? 'an impossible value' : reading[measure];
+  return `The scale gives ${value} for ${measure}.`;
 }
 
 function sessionOn(request, registers) {

@@ -77,6 +77,7 @@ export function createBelt({ seed, capacityTph, startMs, totalizerT = 0, ratedMp
     reading,
     /** Puts the belt in one of PHASES, for `forMs` or its usual time. */
     enter,
+    isUnplugged: () => phase === 'unplugged',
     resetTotalizer: () => void (totalT = 0),
 
     /** Runs the belt up to `atMs`, and gives its sample, or null while it is silent. */

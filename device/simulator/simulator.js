@@ -3,16 +3,25 @@ import { pause, repeat } from '../loop.js';
 import { createTrouble } from '../trouble.js';
 import { createUplink, UplinkError } from '../uplink.js';
 
+function requireScale(belt) {
+  if (belt.isUnplugged()) throw new CommandFailure('Not carried out. The scale does not answer.');
+}
+
 const ACTIONS = {
   zero_calibration(belt, { capacityTph }) {
+    requireScale(belt);
     requireRunningEmpty(belt.reading(), capacityTph);
     return 'The scale has started its zero calibration.';
   },
   reset_totalizer(belt) {
+    requireScale(belt);
     belt.resetTotalizer();
     return 'The totalizer was reset.';
   },
-  restart_gateway: () => 'The gateway has restarted.',
+  restart_gateway(belt) {
+    if (belt.isUnplugged()) belt.enter('producing');
+    return 'The gateway has reconnected to the scale.';
+  },
   set_speed_alarm: (belt, { value }) => `The speed alarm limit is ${value} m/s.`,
 };
 

@@ -57,7 +57,7 @@ test('an unplugged scale turns amber, posts no zeros, and comes back', async (t)
 
 test('a scale that hangs does not hold up another', async (t) => {
   const [hung, well] = [await tcpScale(t), await tcpScale(t)];
-  hung.server.on('connection', ({ socket }) => socket.removeAllListeners('data'));
+  hung.server.on('connection', ({ socket }) => socket.pause());
   const [first, second] = [await watchedDevice(server), await watchedDevice(server)];
   const scales = [
     { secret: first.secret, modbus: { ...hung.modbus, timeoutMs: 10_000 } },
@@ -66,7 +66,7 @@ test('a scale that hangs does not hold up another', async (t) => {
   await startGateway(t, gatewayFile({ server: server.url, scales }));
   await eventually(async () => (await second.samples()).length >= 3);
   assert.deepEqual(await first.samples(), []);
-  hung.unplug();
+  hung.sockets.forEach((socket) => socket.resume());
 });
 
 test('a stopped server and a killed gateway lose no reading', async (t) => {
