@@ -1,4 +1,13 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const APP_ID = 'org.conveyormonitoring.app';
+
+// Alerts are local. The push entitlement that expo-notifications adds would need a paid account.
+const withoutPush = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
 
 module.exports = {
   name: 'Conveyor Monitoring',
@@ -25,9 +34,15 @@ module.exports = {
     },
     // Sign-in tokens are in the app's storage, which must stay on this phone.
     allowBackup: false,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    withoutPush,
     [
       'expo-splash-screen',
       {
@@ -37,6 +52,7 @@ module.exports = {
         dark: { backgroundColor: '#121212' },
       },
     ],
+    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#1976D2' }],
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
   ],
   extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },

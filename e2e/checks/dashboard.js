@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { ok, PASSWORD } from '../../server/test/support/world.js';
 
-const cardOf = (phone, name) => phone.page.getByRole('button', { name });
+const cardOf = (phone, name) =>
+  phone.page.getByRole('button', { name }).filter({ hasText: 'Flow' });
 
 export async function createPlant(t, site) {
   const email = 'founder@example.com';
@@ -41,6 +42,7 @@ export async function addDevice(t, site) {
   await phone.tap('Add device');
 
   const secret = await phone.page.getByTestId('secret').innerText();
+  const command = await phone.page.getByTestId('command').innerText();
   await phone.tap('Copy secret');
   await phone.see('Copied');
   assert.equal(await phone.page.evaluate(() => navigator.clipboard.readText()), secret);
@@ -51,7 +53,13 @@ export async function addDevice(t, site) {
     () => document.body.innerHTML + JSON.stringify(localStorage),
   );
   assert.ok(!kept.includes(secret), 'The secret is neither shown again nor stored');
-  ok(await site.world.caller(() => secret).post('/ingest/samples', { linkOk: false }));
+
+  const [, url, authorization, body] = /^curl (\S+) -H 'Authorization: (.+?)' .* -d '(.+)'$/.exec(
+    command,
+  );
+  const headers = { authorization, 'content-type': 'application/json' };
+  const reply = await fetch(url, { method: 'POST', headers, body });
+  assert.equal((await reply.json()).accepted, 1, 'The ready-made command works as it stands');
 }
 
 export async function postSample(t, site) {

@@ -29,7 +29,8 @@ export function Button({
       mode={mode}
       icon={busy ? spinner : icon}
       onPress={() => busy || onPress()}
-      buttonColor={filled ? tone.main : undefined}
+      // The text shade, so that the label keeps its contrast while a pointer lightens the button.
+      buttonColor={filled ? tone.text : undefined}
       textColor={filled ? colors.onPrimary : tone.text}
       style={[styles.button, style]}
       contentStyle={styles.content}

@@ -11,7 +11,7 @@ export function ConnectionBanner({ query, style }) {
   const words = query?.stale
     ? {
         title: t.common.lastUpdated(when(query.updatedAtMs)),
-        message: offline ? t.common.offlineReading : query.failure.message,
+        message: (!offline && query.failure?.message) || t.common.offlineReading,
       }
     : { title: t.common.offline, message: t.common.offlineHint };
   return <Banner icon="cloud-off-outline" {...words} style={style} />;

@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { ok } from '../server/test/support/world.js';
+import { startSite } from './support/site.js';
+
+const site = await startSite();
+after(() => site.close());
+
+const plant = await site.world.createPlant();
+const devices = [];
+for (let number = 100; number < 200; number++) {
+  devices.push(await plant.addDevice({ name: `Belt ${number}` }));
+}
+ok(await devices[0].sample({ flowTph: 720 }));
+
+test('a long list mounts only the cards near the screen, also after scrolling', async (t) => {
+  const phone = await site.openPhone(t, { as: plant.admin });
+  const cards = phone.page.getByRole('button', { name: /^Belt \d+/ });
+  await phone.see('Belt 100');
+  for (let number = 104; number < 160; number += 4) {
+    await phone.text(`Belt ${number}`).evaluate((name) => name.scrollIntoView());
+    assert.ok((await cards.count()) < 45, `Few cards are mounted around Belt ${number}`);
+  }
+  await phone.gone('Belt 120');
+});
+
+test('a cold start without the server shows the saved values, and recovers by itself', async (t) => {
+  const phone = await site.openPhone(t, { as: plant.admin });
+  await phone.see('720.0 t/h');
+
+  // A phone has the app itself installed, so only calls to the API fail.
+  await phone.page.route('**/*', (route) =>
+    route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
+  );
+  await phone.page.reload();
+  await phone.see('Last updated 10:00');
+  await phone.see('720.0 t/h');
+  assert.ok(await phone.button('Add device').isDisabled());
+
+  await phone.page.unrouteAll();
+  await phone.see('Producing');
+  await phone.gone(/^Last updated/);
+});
+
+test('an access token that runs out is renewed unnoticed', async (t) => {
+  const phone = await site.openPhone(t, { as: plant.admin });
+  await phone.see('720.0 t/h');
+  site.world.setTime(site.world.clock.now() + 60 * 60 * 1000);
+  ok(await devices[0].sample({ flowTph: 815 }));
+  await phone.see('815.0 t/h');
+});
