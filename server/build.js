@@ -9,6 +9,7 @@ import { problems } from './errors.js';
 import { deviceFeatures, userFeatures } from './features.js';
 import { guardRoutes } from './http/access.js';
 import { readBodiesAsJson } from './http/json-body.js';
+import { capLargeBodies } from './http/large-bodies.js';
 import { replyToError } from './http/replies-to-errors.js';
 import { limitRequests } from './http/request-limit.js';
 import { webApp } from './http/web-app.js';
@@ -35,6 +36,7 @@ export async function buildServer({ db, clock, mailer, settings }) {
   app.decorate('db', db).decorate('clock', clock).decorate('mailer', mailer);
   app.decorate('settings', settings).decorate('signingKey', await signingKey(db));
   readBodiesAsJson(app);
+  capLargeBodies(app, BODY_LIMIT_BYTES);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(replyToError);
   app.setNotFoundHandler(async () => {

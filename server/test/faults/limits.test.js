@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
@@ -7,6 +8,7 @@ import { readSettings } from '../../settings.js';
 import { atOnce, outcome, tally } from '../support/crew.js';
 import { createWorld, ok } from '../support/world.js';
 import { newPath } from './support/places.js';
+import { until } from './support/program.js';
 
 const PROXY = '127.9.9.9';
 const SCRIPT = 'console.log("belt");\n'.repeat(200);
@@ -79,6 +81,25 @@ test('bodies and batches past their limits get 413', async () => {
     await ingest(JSON.stringify({ samples: Array(5001).fill({}) })),
   ];
   assert.deepEqual(tally(replies), { '413 too_large': 3 });
+});
+
+test('large bodies past 32 MB together get 503, and the room comes back', async () => {
+  const url = `${await world.listen()}/ingest/samples`;
+  const headers = { authorization: `Bearer ${belt.secret}` };
+  const padded = '{"linkOk":false}'.padEnd(2_000_000);
+  const refusals = [];
+  const unfinished = Array.from({ length: 20 }, () => {
+    const upload = request(url, { method: 'POST', headers, agent: false });
+    upload.on('response', ({ statusCode }) => refusals.push(statusCode)).write(padded);
+    return upload.on('error', () => refusals.push('closed'));
+  });
+  await until(() => refusals.length > 0);
+  assert.ok(refusals.every((refusal) => refusal === 503 || refusal === 'closed'));
+  ok(await ingest('{"linkOk":false}'));
+
+  for (const upload of unfinished) upload.destroy();
+  await until(async () => tally(await atOnce(16, () => ingest(padded)))[200] === 16);
+  assert.ok(tally(await atOnce(20, () => ingest(padded)))['503 busy'] > 0);
 });
 
 test('a user who asks too often is told to wait, and nobody else is', async () => {
