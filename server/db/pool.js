@@ -1,4 +1,5 @@
 import { isOutage, Outage } from './failures.js';
+import { preparedName } from './statements.js';
 
 const ignore = () => {};
 
@@ -21,7 +22,9 @@ export function forKysely(pool, onEnd) {
       }
       return {
         query: (text, values) =>
-          lost ? Promise.reject(lost) : client.query(text, values).catch(sort),
+          lost
+            ? Promise.reject(lost)
+            : client.query({ text, values, name: preparedName(text) }).catch(sort),
         release: (discard) => client.release(lost ?? discard),
       };
     },

@@ -1,5 +1,6 @@
 import { statusHoldsUntil } from '@conveyor-monitoring/rules/status';
 import { sql } from 'kysely';
+import { numberArray } from '../db/statements.js';
 
 /** All that the next sample and the Dashboard need to know of a device, so neither reads history. */
 export const initialLive = (nowMs) => ({
@@ -20,13 +21,21 @@ export const initialLive = (nowMs) => ({
   totals: {},
 });
 
-/** The statement that stores the `live` state of locked devices. */
-export const saveLive = (devices) => sql`
-  insert into device_latest (device_key, status_due_ms, live)
-  select key, due, live::json from rows from (
-    unnest(${devices.map(({ key }) => key)}::int[]),
-    unnest(${devices.map(({ live }) => statusHoldsUntil(live.status, live.lastSeenMs))}::bigint[]),
-    string_to_table(${devices.map(({ live }) => JSON.stringify(live)).join('\n')}, chr(10))
-  ) as given (key, due, live)
-  on conflict (device_key) do update
-  set status_due_ms = excluded.status_due_ms, live = excluded.live`;
+/** The statement that stores devices' `live` state. They must be locked, and in key order. */
+export function saveLive(devices) {
+  const list = (valueOf) => numberArray(devices, valueOf);
+  return sql`
+    insert into device_latest as stored (device_key, version, status_due_ms, live)
+    select key, version, due, live::json from rows from (
+      unnest(${list(({ key }) => key)}::int[]),
+      unnest(${list(({ version = 0 }) => version)}::bigint[]),
+      unnest(${list(({ live }) => statusHoldsUntil(live.status, live.lastSeenMs))}::bigint[]),
+      string_to_table(${devices.map(({ live }) => JSON.stringify(live)).join('\n')}, chr(10))
+    ) as given (key, version, due, live)
+    on conflict (device_key) do update
+    set version = stored.version + 1, status_due_ms = excluded.status_due_ms, live = excluded.live`;
+}
+
+/** The same without a lock: it passes over changed devices, and returns the keys that it stored. */
+export const saveLiveIfCurrent = (devices) =>
+  sql`${saveLive(devices)} where stored.version = excluded.version returning device_key`;

@@ -11,7 +11,7 @@ export const selectDevices = (db) =>
     .selectFrom('devices')
     .innerJoin('deviceLatest', 'deviceLatest.deviceKey', 'devices.key')
     .select(['id', 'key', 'plantId', 'name', 'serial', 'beltLine', 'location', 'retired'])
-    .select(['secretHash', 'live'])
+    .select(['secretHash', 'version', 'live'])
     .select(sql`capacity_tph::float8`.as('capacityTph'))
     .select(sql`speed_alarm_limit::float8`.as('speedAlarmLimit'));
 

@@ -22,14 +22,15 @@ const sameValues = (a, b) =>
   a.flow === b.flow && a.speed === b.speed && a.load === b.load && `${a.totalT}` === `${b.totalT}`;
 
 /**
- * Tells new samples from repeats and conflicts, and puts each request's verdict into `results`.
- * `windows` hold whatever is stored under the requests' times. Returns the new samples, oldest first.
+ * Tells new samples from repeats and conflicts. `windows` hold whatever is stored under the
+ * requests' times. Returns the new `samples`, oldest first, and `results` as `[request, verdict]`.
  */
-export function admit(device, requests, windows, results) {
+export function admit(device, requests, windows) {
   const known = new Map();
   for (const { stored } of windows) for (const sample of stored) known.set(sample.tsMs, sample);
   let newestMs = device.live.newestMs ?? 0;
   const admitted = [];
+  const results = [];
 
   for (const request of requests) {
     const result = { accepted: 0, duplicates: 0, conflicts: [] };
@@ -46,7 +47,7 @@ export function admit(device, requests, windows, results) {
       } else if (sameValues(twin, sample)) result.duplicates += 1;
       else result.conflicts.push({ index: reading.index, message: CONFLICT });
     }
-    results.set(request, result);
+    results.push([request, result]);
   }
-  return admitted.sort((a, b) => a.tsMs - b.tsMs);
+  return { samples: admitted.sort((a, b) => a.tsMs - b.tsMs), results };
 }

@@ -22,20 +22,25 @@ function breakEvent(device, { tsMs, found, recoveredMs }, quiet) {
 /** Whether what happened at `tsMs` is too long ago to alert anyone. */
 export const isHistory = (tsMs, nowMs) => nowMs - tsMs > OFFLINE_AFTER_MS;
 
-/** Deletes the events of breaks that are no more, and returns those to record. */
-export async function reviseBreaks(tx, device, { added, altered, gone }, nowMs) {
-  if (gone.length > 0) {
-    await sql`
-      delete from events where device_key = ${device.key} and totalizer_break is not null
-        and ts_ms = any(${timesOf(gone)})`.execute(tx);
-  }
-  return [
-    ...added.map((item) => breakEvent(device, item, isHistory(item.tsMs, nowMs))),
-    ...altered.map((item) => breakEvent(device, item, true)),
-  ];
-}
+export const breakEvents = (device, { added, altered }, nowMs) => [
+  ...added.map((item) => breakEvent(device, item, isHistory(item.tsMs, nowMs))),
+  ...altered.map((item) => breakEvent(device, item, true)),
+];
 
-export async function reviseGaps(tx, { key }, { added, altered, gone }) {
+/** Whether `saveFindings` has anything to do for a change. */
+export const hasFindings = ({ breaks, gaps }) =>
+  breaks.gone.length + gaps.added.length + gaps.altered.length + gaps.gone.length > 0;
+
+/** Stores a change's gaps, and deletes the events of breaks that are no more. */
+export async function saveFindings(
+  tx,
+  { device: { key }, breaks, gaps: { added, altered, gone } },
+) {
+  if (breaks.gone.length > 0) {
+    await sql`
+      delete from events where device_key = ${key} and totalizer_break is not null
+        and ts_ms = any(${timesOf(breaks.gone)})`.execute(tx);
+  }
   if (altered.length + gone.length > 0) {
     await sql`
       delete from gaps where device_key = ${key} and ts_ms = any(${timesOf([...altered, ...gone])})

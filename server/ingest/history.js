@@ -16,6 +16,12 @@ const fromJson = ([tsMs, capacity, flow, speed, load, totalT]) => ({
   totalT: totalT && Big(totalT),
 });
 
+/** The times of the requests' samples that are not newer than all stored ones. */
+export const lateTimes = ({ newestMs }, requests) =>
+  requests
+    .flatMap(({ samples }) => samples.map(({ ts }) => ts))
+    .filter((tsMs) => tsMs != null && newestMs !== null && tsMs <= newestMs);
+
 function runsOf(times) {
   const runs = [];
   for (const tsMs of times.sort((a, b) => a - b)) {
@@ -30,10 +36,7 @@ function runsOf(times) {
  * it stood before the run, what is `stored` within it, and the measured sample `following` it.
  */
 export async function lateWindows(tx, { key, live }, requests) {
-  const isLate = (tsMs) => tsMs != null && live.newestMs !== null && tsMs <= live.newestMs;
-  const runs = runsOf(
-    requests.flatMap(({ samples }) => samples.map(({ ts }) => ts).filter(isLate)),
-  );
+  const runs = runsOf(lateTimes(live, requests));
   if (runs.length === 0) return [];
 
   const ours = sql`samples where device_key = ${key}`;

@@ -10,7 +10,7 @@ const MAX_WAITING_SAMPLES = 50_000;
 const sizeOf = (request) => Math.max(1, request.samples.length);
 
 /**
- * `store(requests)` runs one transaction and gives each request its result, or its Error. Returns
+ * `store(requests)` runs one transaction and gives each request its result. Returns
  * the function that queues one request, and settles once that is committed.
  */
 export function sharedTransactions(store) {
@@ -21,10 +21,7 @@ export function sharedTransactions(store) {
   async function run(group) {
     try {
       const results = await store(group.map(({ request }) => request));
-      results.forEach((result, index) => {
-        if (result instanceof Error) group[index].reject(result);
-        else group[index].resolve(result);
-      });
+      group.forEach(({ resolve }, index) => resolve(results[index]));
     } catch (error) {
       // Tried alone, a request that broke the transaction cannot fail its neighbours.
       if (group.length > 1 && !(error instanceof Outage)) {

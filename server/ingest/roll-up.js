@@ -1,15 +1,6 @@
 import Big from 'big.js';
 import { sql } from 'kysely';
-import {
-  addMeasures,
-  columnOf,
-  emptyMinute,
-  FIGURES,
-  judgeMinute,
-  minuteAt,
-  recordOf,
-  SPANS,
-} from '../production/rollup.js';
+import { addMeasures, emptyMinute, judgeMinute, minuteAt } from '../production/rollup.js';
 import { addToRunningTotals } from '../production/running-totals.js';
 
 const NOTHING_STORED = emptyMinute(0);
@@ -48,31 +39,3 @@ export async function rollUp(tx, { key, live }, samples, tonnes) {
   live.open = inOrder.pop() ?? null;
   return inOrder.map((addition) => Object.assign(addition, { key }));
 }
-
-const JOINS = {
-  sum: (ours, theirs) => `${ours} + ${theirs}`,
-  min: (ours, theirs) => `least(${ours}, ${theirs})`,
-  max: (ours, theirs) => `greatest(${ours}, ${theirs})`,
-};
-
-const listOf = (toSql) =>
-  Object.entries(FIGURES)
-    .map(([figure, [, aggregate]]) => toSql(figure, aggregate, columnOf(figure)))
-    .join(', ');
-
-const upserts = SPANS.map(
-  (span) => `added_${span} as (
-    insert into rollups_${span} as stored (device_key, minute, ${listOf(columnOf)})
-    select key, minute - minute % ${span}, ${listOf((figure, join) => `${join}("${figure}")`)}
-    from additions group by 1, 2
-    on conflict (device_key, minute) do update set ${listOf(
-      (figure, join, name) => `${name} = ${JOINS[join](`stored.${name}`, `excluded.${name}`)}`,
-    )})`,
-).join(', ');
-
-/** The `with` clauses that add minutes' additions to the rollups of every span. */
-export const addRollups = (additions) => sql`
-  additions as (
-    select * from json_to_recordset(${JSON.stringify(additions)})
-      as given (key int, minute int, ${recordOf(Object.keys(FIGURES))})
-  ), ${sql.raw(upserts)}`;

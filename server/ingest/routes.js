@@ -8,8 +8,7 @@ import {
 import { z } from 'zod';
 import { problems } from '../errors.js';
 import { iso } from '../http/instants.js';
-import { sharedTransactions } from './queue.js';
-import { storeRequests } from './store.js';
+import { sampleStore } from './store.js';
 
 const sampleInput = z.union([measuredSampleInput, linkDownSampleInput]);
 const batchInput = z.object({ samples: z.array(sampleInput).max(MAX_BATCH_SAMPLES) });
@@ -40,7 +39,7 @@ function samplesOf(batch) {
 
 export async function ingestRoutes(app) {
   const { db, clock } = app;
-  const store = sharedTransactions((requests) => storeRequests(db, requests, clock.now()));
+  const store = sampleStore(db, clock);
 
   app.post(
     '/ingest/samples',

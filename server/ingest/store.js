@@ -1,75 +1,83 @@
-import { sql } from 'kysely';
+// Nearly every sample is routine: it is its device's newest, and makes no event. For those the
+// server works from its own copy of the device, and stores them in a single statement that checks
+// that the copy was current. Anything else, a stale copy included, goes through a transaction that
+// locks and reads the device. So the copies are only ever a shortcut, and servers need not share them.
+import { LRUCache } from 'lru-cache';
 import { isStillDevice } from '../devices/identify.js';
-import { saveLive } from '../devices/live.js';
-import { locked, selectDevices } from '../devices/queries.js';
+import { lockDevices } from '../devices/lock.js';
 import { problems } from '../errors.js';
 import { announce } from '../events/announce.js';
-import { admit } from './admit.js';
-import { reviseBreaks, reviseGaps } from './findings.js';
-import { lateWindows } from './history.js';
-import { applyLiveSamples } from './live-samples.js';
-import { addRollups, rollUp } from './roll-up.js';
-import { recount } from './recount.js';
+import { workOutChange } from './change.js';
+import { hasFindings, saveFindings } from './findings.js';
+import { lateTimes, lateWindows } from './history.js';
+import { sharedTransactions } from './queue.js';
+import { saveChanges } from './save.js';
 
-function insertSamples(samples) {
-  const column = (name) => `{${samples.map((sample) => sample[name] ?? 'null').join()}}`;
-  return sql`
-    insert into samples (device_key, ts_ms, capacity, flow, speed, load, totalizer_t)
-    select * from unnest(
-      ${column('key')}::int[], ${column('tsMs')}::bigint[], ${column('capacity')}::int[],
-      ${column('flow')}::int[], ${column('speed')}::int[], ${column('load')}::int[],
-      ${column('totalT')}::numeric[]
-    )`;
-}
+const REMEMBERED_DEVICES = 20_000;
 
-/** One statement, since each round trip would keep every waiting request waiting. */
-function saveAll({ devices, samples, rollups }) {
-  const steps = [sql`new_samples as (${insertSamples(samples)})`];
-  if (rollups.length > 0) steps.push(addRollups(rollups));
-  return sql`with ${sql.join(steps)} ${saveLive(devices)}`;
-}
-
-/** Works out what one locked device's requests change, or null if they change nothing. */
-async function applyRequests(tx, device, requests, results, nowMs) {
-  const windows = await lateWindows(tx, device, requests);
-  const samples = admit(device, requests, windows, results);
-  if (samples.length === 0) return null;
-
-  const { tonnes, breaks, gaps } = await recount(tx, device, samples, windows);
-  const rollups = await rollUp(tx, device, samples, tonnes);
-  await reviseGaps(tx, device, gaps);
-  const breakEvents = await reviseBreaks(tx, device, breaks, nowMs);
-  const events = [...breakEvents, ...applyLiveSamples(device, samples, nowMs)];
-  return { device, samples, rollups, events };
+function byDeviceKey(requests) {
+  const groups = new Map(requests.map(({ device }) => [device.key, []]));
+  for (const request of requests) groups.get(request.device.key).push(request);
+  return groups;
 }
 
 /**
- * Stores the samples of `{ device, samples, receivedMs }` requests in one transaction, with all that
- * follows from them: tonnes, rollups, live values, status, events and notifications.
+ * Returns the function that stores a `{ device, samples, receivedMs }` request with all that follows
+ * from it, and resolves to `{ accepted, duplicates, conflicts }` once that is committed.
  */
-export const storeRequests = (db, requests, nowMs) =>
-  db.transaction().execute(async (tx) => {
-    const keys = [...new Set(requests.map(({ device }) => device.key))];
-    const devices = await locked(selectDevices(tx).where(sql`key = any(${keys})`)).execute();
+export function sampleStore(db, clock) {
+  const copies = new LRUCache({ max: REMEMBERED_DEVICES });
 
-    const byKey = new Map(devices.map((device) => [device.key, { device, requests: [] }]));
-    for (const request of requests) {
-      const entry = byKey.get(request.device.key);
-      if (isStillDevice(request.device, entry.device)) entry.requests.push(request);
-    }
+  /** Keeps the devices of committed changes, and gives each request its result, if it has one. */
+  function conclude(changes, requests) {
+    for (const { device } of changes) copies.set(device.key, device);
+    const results = new Map(changes.flatMap((change) => change.results));
+    return requests.map((request) => results.get(request));
+  }
 
-    const results = new Map();
+  const storeRoutine = sharedTransactions(async (all) => {
     const changes = [];
-    for (const entry of byKey.values()) {
-      const change = await applyRequests(tx, entry.device, entry.requests, results, nowMs);
-      if (change) changes.push(change);
+    for (const [key, requests] of byDeviceKey(all)) {
+      const device = copies.get(key);
+      // Working out a change alters the copy, so it is good again only once that is stored.
+      copies.delete(key);
+      if (!device || lateTimes(device.live, requests).length > 0) continue;
+      if (!requests.every((request) => isStillDevice(request.device, device))) continue;
+      const change = await workOutChange(db, { device, requests, windows: [] }, clock.now());
+      if (change.events.length === 0 && !hasFindings(change)) changes.push(change);
     }
-
-    if (changes.length > 0) {
-      const all = (part) => changes.flatMap((change) => change[part]);
-      const rows = { devices: all('device'), samples: all('samples'), rollups: all('rollups') };
-      await saveAll(rows).execute(tx);
-      await announce(tx, all('events'), nowMs);
-    }
-    return requests.map((request) => results.get(request) ?? problems.unknownDevice());
+    return conclude(await saveChanges(db, changes), all);
   });
+
+  const storeLocked = sharedTransactions(async (all) => {
+    const groups = byDeviceKey(all);
+    const changes = await db.transaction().execute(async (tx) => {
+      const devices = await lockDevices(tx, (some) => some.where('key', 'in', [...groups.keys()]));
+      const nowMs = clock.now();
+      const worked = [];
+      for (const device of devices) {
+        const requests = groups
+          .get(device.key)
+          .filter((each) => isStillDevice(each.device, device));
+        if (requests.length === 0) continue;
+        const windows = await lateWindows(tx, device, requests);
+        worked.push(await workOutChange(tx, { device, requests, windows }, nowMs));
+      }
+      const saved = await saveChanges(tx, worked);
+      for (const change of saved) await saveFindings(tx, change);
+      await announce(
+        tx,
+        saved.flatMap(({ events }) => events),
+        nowMs,
+      );
+      return saved;
+    });
+    return conclude(changes, all);
+  });
+
+  return async (request) => {
+    const result = (await storeRoutine(request)) ?? (await storeLocked(request));
+    if (!result) throw problems.unknownDevice();
+    return result;
+  };
+}

@@ -19,9 +19,19 @@ create unique index devices_serial on devices (plant_id, lower(serial));
 -- of an index on what changes, let PostgreSQL reuse each page in place.
 create table device_latest (
   device_key integer primary key references devices (key),
+  -- Goes up with every change of the device, so that a server can tell that its copy is current.
+  version bigint not null default 0,
   status_due_ms bigint,
   live json not null
 ) with (fillfactor = 30);
+
+create function note_device_change() returns trigger language plpgsql as $$
+begin
+  update device_latest set version = version + 1 where device_key = new.key;
+  return null;
+end $$;
+create trigger device_changed after update on devices
+  for each row execute function note_device_change();
 
 -- Measures and capacity are in thousandths of t/h, m/s and kg/m. A link-down sample has no measures.
 -- There is no foreign key here or on rollups: devices are never deleted, and the check is costly.
