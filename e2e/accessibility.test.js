@@ -1,5 +1,7 @@
 import { after, test } from 'node:test';
 import { ok } from '../server/test/support/world.js';
+import { CREW_TOURS } from './checks/crew-tours.js';
+import { DETAIL_TOURS } from './checks/detail-tours.js';
 import { startSite } from './support/site.js';
 
 const site = await startSite();
@@ -45,6 +47,8 @@ const TOURS = {
       await check(/^Last updated/);
     },
   },
+  ...CREW_TOURS,
+  ...DETAIL_TOURS,
 };
 
 for (const scheme of ['light', 'dark']) {

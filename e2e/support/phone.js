@@ -63,6 +63,8 @@ export async function openPhone(browser, url, options = {}) {
 
     /** Fails on any serious or critical fault that axe-core finds on the screen. */
     async checkAccessibility() {
+      // A phone has no pointer to leave hovering over a button, and tinting it.
+      await page.mouse.move(0, 0);
       await motionEnded(page);
       await page.evaluate(axe.source);
       const { violations } = await page.evaluate(() => window.axe.run());

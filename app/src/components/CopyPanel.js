@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { Text } from './Text';
 
 /** A secret, code or command, to be copied exactly. `name` completes the button's "Copy …". */
-export function CopyPanel({ name, value, small, testID }) {
+export function CopyPanel({ name, value, small, large, testID }) {
   const { colors } = useTheme();
   const copy = async () => toast((await copyText(value)) ? t.common.copied : t.common.copyFailed);
   const look = { backgroundColor: colors.surface, borderColor: colors.outline };
@@ -19,7 +19,7 @@ export function CopyPanel({ name, value, small, testID }) {
           selectable
           testID={testID}
           variant={small ? 'bodySmall' : 'bodyLarge'}
-          style={styles.value}
+          style={[styles.value, large && styles.large]}
         >
           {value}
         </Text>
@@ -32,5 +32,6 @@ export function CopyPanel({ name, value, small, testID }) {
 const styles = StyleSheet.create({
   panel: { gap: SPACE.sm },
   box: { borderWidth: 1, borderRadius: RADIUS.field, padding: SPACE.md },
+  large: { fontSize: 24, lineHeight: 30, textAlign: 'center' },
   value: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 });

@@ -1,6 +1,6 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, TOUCH_SIZE } from '../constants/theme';
+import { HEADER_HEIGHT, SPACE, TOUCH_SIZE } from '../constants/theme';
 import { t } from '../i18n';
 import { IconButton } from './Button';
 import { Row } from './Row';
@@ -35,7 +35,7 @@ export function Header({ title, subtitle, action }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingHorizontal: SPACE.sm },
+  header: { minHeight: HEADER_HEIGHT, paddingHorizontal: SPACE.sm },
   side: { width: TOUCH_SIZE },
   titles: { flex: 1, alignItems: 'center' },
 });

@@ -11,7 +11,7 @@ import { Text } from './Text';
 export function Summary({ lead, title, lines = [], tag, leadsOn, muted }) {
   const shown = lines.filter(Boolean);
   const line = (words, index) => (
-    <Text key={index} tone="muted" style={styles.line}>
+    <Text key={index} tone="muted">
       {words}
     </Text>
   );
@@ -37,7 +37,6 @@ export function Summary({ lead, title, lines = [], tag, leadsOn, muted }) {
 const styles = StyleSheet.create({
   summary: { alignItems: 'flex-start', gap: SPACE.sm + SPACE.xs },
   words: { flex: 1 },
-  line: { flexShrink: 1 },
   tag: { marginTop: SPACE.sm, flexWrap: 'wrap' },
   chevron: { alignSelf: 'center', marginHorizontal: -SPACE.xs },
 });

@@ -5,7 +5,7 @@ export const commands = {
     restart_gateway: 'Restart gateway',
     set_speed_alarm: 'Set speed alarm limit',
   },
-  withLimit: (limit) => `Set speed alarm limit to ${limit}`,
+  withLimit: (limit) => `Set speed alarm limit to ${limit.replace(' ', '\u00a0')}`,
   effect: {
     zero_calibration:
       'The scale weighs the empty, running belt and takes that as its zero. Every later reading depends on it.',
@@ -32,19 +32,18 @@ export const commands = {
     acknowledged: 'The device carried it out.',
     failed: 'The device could not carry it out.',
     rejected: 'Nothing was sent to the device.',
-    expired: 'It is no longer sent to the device.',
+    expired: 'It ended before it could be sent to the device.',
     late_result: 'The device answered after the command had expired.',
   },
+  unanswered: 'No answer came in time. The device may still have acted, so check it first.',
   yoursToDecide: 'Waiting for your decision.',
   othersToDecide: 'Your own request. Another supervisor or an admin must decide.',
   expiresIn: (span) => `Expires in ${span}`,
   steps: ['Request', 'Approval', 'Sent', 'Result'],
 
-  card: 'Commands',
+  card: 'Latest command',
   send: 'Send command',
   oneAtATime: 'A device takes one command at a time.',
-  noneYet: 'None has been sent to this device yet.',
-  loadFailed: 'The latest command could not be loaded.',
   byAt: (name, when) => `${name} · ${when}`,
 
   command: 'Command',
@@ -59,7 +58,7 @@ export const commands = {
     approved: 'The device is offline. This waits for it to return, for up to 24 hours.',
     sent: 'This goes straight to the device.',
   },
-  submit: { pending_approval: 'Request approval', approved: 'Queue command', sent: 'Send now' },
+  submit: { pending_approval: 'Request approval', approved: 'Queue command', sent: 'Send' },
   unfinished: 'Another command is under way',
   unfinishedHint: 'A device takes one at a time. You can send yours once this one has finished.',
   retired: 'This device is retired, and takes no commands.',
@@ -67,6 +66,7 @@ export const commands = {
     zero_calibration: (device) => `Calibrate the zero of ${device}?`,
     reset_totalizer: (device) => `Reset the totalizer of ${device}?`,
   },
+  anyway: (action) => `${action} anyway`,
   final: 'This cannot be undone.',
 
   beltNow: 'Belt right now',
@@ -84,7 +84,7 @@ export const commands = {
   doneBy: (state, name) => `${state} by ${name}`,
   noApprovalNeeded: 'An admin’s command needs no approval.',
   openDevice: 'Open device',
-  again: 'Try this command again',
+  again: 'Try again',
 
   approvals: 'Approvals',
   noApprovals: 'Nothing to approve',

@@ -8,13 +8,13 @@ export const notifications = {
   emptyHint: 'Status changes, alarms, commands and shift summaries arrive here.',
 
   several: (count) => `${count} new alerts`,
-  andMore: (titles, count) => (count ? `${titles} and ${count} more` : titles),
+  andMore: (count) => `and ${count} more`,
   dismiss: 'Dismiss alert',
   channelName: 'Plant alerts',
 
   permission: {
-    askable: 'Notifications are off on this device',
-    denied: 'Notifications are blocked on this device',
+    askable: 'System notifications are off',
+    denied: 'System notifications are blocked',
     hint: 'Alerts still show in the app and land in this list, without a sound.',
     inBrowser: 'Allow them in the browser’s settings for this site.',
     turnOn: 'Turn on',

@@ -3,7 +3,7 @@ export const profile = {
   plantTime: (zone) => `Times are in ${zone}`,
 
   manage: 'Manage',
-  approvalsHint: 'Approve or reject commands',
+  waiting: (count) => `${count} waiting`,
   devicesHint: 'Add, edit and retire',
   usersHint: 'Invite people and set their roles',
   logHint: 'Who sent what, and why',
@@ -12,7 +12,7 @@ export const profile = {
   category: {
     status: { label: 'Status changes', hint: 'A device drops out or comes back' },
     alarm: { label: 'Alarms', hint: 'A belt runs too fast, or its total jumps' },
-    command: { label: 'Commands', hint: 'Requests to approve, and results of yours' },
+    command: { label: 'Commands', hint: 'Requests and their results' },
     shiftSummary: { label: 'Shift summaries', hint: 'Each belt’s total when a shift ends' },
   },
 

@@ -4,6 +4,9 @@ const fold = (text) =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
+/** A shorter list is read faster than it is searched. */
+export const SEARCH_FROM_ITEMS = 8;
+
 /** A test for whether a text holds every typed word, in any order, case or accent. */
 export function matcherFor(typed) {
   const words = fold(typed).split(/\s+/).filter(Boolean);

@@ -9,10 +9,16 @@ export const users = {
 
   role: 'Role',
   may: {
-    operator: 'Watches belts, gets alerts and runs reports',
-    maintenance: 'Also requests commands for devices',
-    supervisor: 'Also approves commands and plans shifts',
-    admin: 'Also manages devices and users',
+    operator: 'Watch belts, get alerts, run reports',
+    maintenance: 'Request commands',
+    supervisor: 'Approve commands, plan shifts',
+    admin: 'Manage devices and users',
+  },
+  heldBy: {
+    operator: 'Operator and above',
+    maintenance: 'Maintenance and above',
+    supervisor: 'Supervisor and admin',
+    admin: 'Admin only',
   },
 
   member: 'User',
@@ -27,11 +33,11 @@ export const users = {
   },
   deactivate: 'Deactivate',
   deactivateHint:
-    'They are signed out and cannot sign in. Their pending requests expire, and their history stays.',
+    'Deactivating signs them out until you reactivate them. Their pending requests expire, and their history stays.',
   deactivateTitle: (name) => `Deactivate ${name}?`,
   wasDeactivated: (name) => `${name} was deactivated.`,
   reactivate: 'Reactivate',
-  reactivateHint: 'They can sign in again, with the password that they had.',
+  reactivateHint: 'They cannot sign in. Once reactivated, their old password works again.',
   wasReactivated: (name) => `${name} can sign in again.`,
 
   invite: 'Invite someone',
@@ -59,7 +65,7 @@ export const users = {
     failed: 'The mail server did not take it. Check the address, or give them the code yourself.',
     daily_limit: 'The plant has used up today’s mail. Give them the code yourself.',
   },
-  codeHint: (when) => `Shown only now. It works once, until ${when}.`,
+  codeHint: (when) => `Shown only now. Works once, until ${when}.`,
   howToJoin: 'How they join',
   joinSteps: ({ url, email }) => [
     `Open the app, with the server ${url}`,

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  badge: { position: 'absolute', top: SPACE.xs, left: '50%', marginLeft: SPACE.xs },
+  badge: { position: 'absolute', top: SPACE.xs, left: '50%', marginLeft: SPACE.xs, fontSize: 11 },
 });

@@ -37,3 +37,10 @@ export async function tap(name, role = 'button') {
   await pass();
   await pass(1000);
 }
+
+/** Presses a button of the open dialog, which may share its name with one beneath. */
+export async function answer(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await pass();
+  await pass(1000);
+}

@@ -25,7 +25,7 @@ function ApprovalCard({ command, stale, onDecided }) {
   const deciding = useSession(({ user }) => Boolean(user) && canDecide(user, command));
   return (
     <Card testID="approval">
-      <CommandSummary command={command} lines={[command.deviceName]} />
+      <CommandSummary command={command} lines={[command.deviceName]} tag={null} />
       <CommandHistory history={command.history} />
       <Divider />
       <BeltNow belt={command.belt} type={command.type} stale={stale} />

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   words: { flex: 1, paddingTop: SPACE.xs, gap: 2 },
   spaced: { paddingBottom: SPACE.md },
   heading: { alignItems: 'flex-start' },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -1,10 +1,11 @@
 import { COMMAND_STATES } from '@conveyor-monitoring/rules/commands';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { SelectField } from '../../components/fields/SelectField';
 import { Row } from '../../components/Row';
 import { ListScreen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { usePagedList } from '../../hooks/usePagedList';
 import { usePlantTime } from '../../hooks/usePlantTime';
 import { useServerData } from '../../hooks/useServerData';
@@ -49,11 +50,13 @@ export function CommandLogScreen({ navigation }) {
 
   const renderItem = ({ item }) => (
     <Card onPress={() => navigation.navigate('Command', { commandId: item.id })}>
-      <CommandSummary
-        leadsOn
-        command={item}
-        lines={[item.deviceName, words.byAt(item.requestedByName, dateTime(item.createdAt))]}
-      />
+      <CommandSummary leadsOn command={item} lines={[item.deviceName]} />
+      <View>
+        <Text numberOfLines={2}>{item.reason}</Text>
+        <Text variant="bodySmall" tone="muted">
+          {words.byAt(item.requestedByName, dateTime(item.createdAt))}
+        </Text>
+      </View>
     </Card>
   );
   const showAll = { mode: 'outlined', label: words.showAll, onPress: () => setFilter(UNFILTERED) };

@@ -1,4 +1,5 @@
-import { canDecide } from '@conveyor-monitoring/rules/commands';
+import { canDecide, isUnfinished } from '@conveyor-monitoring/rules/commands';
+import { MINUTE_MS, SECOND_MS } from '@conveyor-monitoring/rules/durations';
 import { can } from '@conveyor-monitoring/rules/permissions';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,21 +18,25 @@ import { useSession } from '../../stores/session';
 const words = t.commands;
 // The step that a command waits at in each state. One that has finished stays where it was.
 const WAITS_AT = { pending_approval: 1, approved: 2, sent: 3 };
-const SECONDS_SHOWN_MS = 121_000;
+// A sent command's two minutes count down in seconds from the start.
+const SECONDS_SHOWN_MS = 3 * MINUTE_MS;
 
 function Steps({ command: { state, history } }) {
   const { tones, colors } = useTheme();
   const reached = Math.max(...history.map((step) => WAITS_AT[step.state] ?? 0));
   const { tone } = COMMAND_LOOK[state];
-  function colourOf(index) {
-    if (index === reached) return tones[tone].main;
-    return index < reached ? tones.good.main : colors.outline;
+  function fillOf(index) {
+    if (index < reached) return { backgroundColor: tones.good.main };
+    if (index > reached) return null;
+    return { backgroundColor: tones[tone].main, width: isUnfinished(state) ? '40%' : '100%' };
   }
   return (
     <Row aria-hidden gap="xs" style={styles.steps}>
       {words.steps.map((label, index) => (
         <View key={label} style={styles.step}>
-          <View style={[styles.bar, { backgroundColor: colourOf(index) }]} />
+          <View style={[styles.bar, { backgroundColor: colors.outline }]}>
+            <View style={[styles.bar, fillOf(index)]} />
+          </View>
           <Text
             variant={index === reached ? 'labelMedium' : 'bodySmall'}
             tone={index === reached ? tone : 'muted'}
@@ -52,17 +57,20 @@ function TimeLeft({ expiresAt }) {
     if (due) refreshShown();
   }, [due]);
   const span =
-    leftMs < SECONDS_SHOWN_MS ? t.common.seconds(Math.floor(leftMs / 1000)) : formatSpan(leftMs);
+    leftMs < SECONDS_SHOWN_MS
+      ? t.common.seconds(Math.floor(leftMs / SECOND_MS))
+      : formatSpan(leftMs);
   return <Tag bare icon="timer-outline" tone="primary" label={words.expiresIn(span)} />;
 }
 
 function standingOf(command, user) {
   if (canDecide(user, command)) return words.yoursToDecide;
-  const last = command.history.at(-1);
+  const [last, previous] = [command.history.at(-1), command.history.at(-2)];
   if (last.state === 'pending_approval' && can(user.role, 'commands.decide')) {
     return words.othersToDecide;
   }
-  return (last.state === 'expired' && last.reason) || words.standing[last.state];
+  const unanswered = last.state === 'expired' && previous.state === 'sent';
+  return unanswered ? words.unanswered : words.standing[last.state];
 }
 
 /** How far a command has come, what it waits for, and how long it may still wait. */

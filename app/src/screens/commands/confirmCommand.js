@@ -13,7 +13,7 @@ export async function confirmCommand({ type, deviceName, belt }, action) {
   return confirm({
     title: words.sure[type](deviceName),
     message: `${why} ${words.final}`,
-    action,
+    action: warning ? words.anyway(action) : action,
     danger: Boolean(warning),
   });
 }

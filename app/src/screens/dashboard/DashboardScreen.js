@@ -7,13 +7,12 @@ import { ListScreen } from '../../components/Screen';
 import { SPACE } from '../../constants/theme';
 import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
-import { matcherFor } from '../../i18n/search';
+import { matcherFor, SEARCH_FROM_ITEMS } from '../../i18n/search';
 import { useCan, useSession } from '../../stores/session';
 import { ClockCard } from './ClockCard';
 import { DeviceCard } from './DeviceCard';
 import { StatusFilter } from './StatusFilter';
 
-const SEARCH_FROM_DEVICES = 8;
 // A poll redraws every mounted card whose belt is moving, so few are kept beyond the screen.
 const LIST = { initialNumToRender: 3, maxToRenderPerBatch: 2, windowSize: 5 };
 
@@ -87,7 +86,7 @@ export function DashboardScreen({ navigation }) {
       {devices.length > 0 && (
         <StatusFilter counts={data.counts} value={status} onChange={setStatus} stale={stale} />
       )}
-      {(devices.length >= SEARCH_FROM_DEVICES || search !== '') && (
+      {(devices.length >= SEARCH_FROM_ITEMS || search !== '') && (
         <SearchField label={t.dashboard.search} value={search} onChange={setSearch} />
       )}
     </View>

@@ -7,11 +7,10 @@ import { StatusChip, Tag } from '../../components/Tag';
 import { useServerData } from '../../hooks/useServerData';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
-import { matcherFor } from '../../i18n/search';
+import { matcherFor, SEARCH_FROM_ITEMS } from '../../i18n/search';
 import { useOffline } from '../../stores/connection';
 
 const words = t.deviceAdmin;
-const SEARCH_FROM_DEVICES = 8;
 
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
@@ -66,7 +65,7 @@ export function AdminDevicesScreen({ navigation }) {
       query={query}
       add={devices.length > 0 && add}
       header={
-        devices.length >= SEARCH_FROM_DEVICES ? (
+        devices.length >= SEARCH_FROM_ITEMS ? (
           <SearchField label={words.search} value={search} onChange={setSearch} />
         ) : null
       }

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/Button';
 import { IconDisc } from '../../components/IconDisc';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../constants/theme';
+import { HEADER_HEIGHT, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { t } from '../../i18n';
 import { dismissAlert } from '../../stores/inbox';
 import { alertOf, openAlert } from './alerts';
@@ -14,7 +14,7 @@ import { alertOf, openAlert } from './alerts';
 // Longer than two polls, so that a burst which spans them stays one alert.
 const SHOWN_MS = 10_000;
 
-/** The alert that stands over the top of any screen. */
+/** The alert over any screen. It stands under the header, so that a tap on Back never hits it. */
 export function AlertBanner({ arrivals }) {
   const { title, body, look, data } = useMemo(() => alertOf(arrivals), [arrivals]);
   const { colors, tones, raisedShadow } = useTheme();
@@ -32,7 +32,7 @@ export function AlertBanner({ arrivals }) {
     boxShadow: raisedShadow,
   };
   return (
-    <View style={[styles.anchor, { top }]}>
+    <View style={[styles.anchor, { top: top + HEADER_HEIGHT }]}>
       <View role="alert" testID="alert" style={[styles.alert, surface]}>
         <Touchable onPress={() => openAlert(data)} style={styles.content}>
           <IconDisc {...look} />
@@ -40,7 +40,7 @@ export function AlertBanner({ arrivals }) {
             <Text variant="titleSmall" numberOfLines={3}>
               {title}
             </Text>
-            <Text tone="muted" numberOfLines={2}>
+            <Text tone="muted" numberOfLines={4}>
               {body}
             </Text>
           </View>
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    padding: SPACE.sm,
+    paddingHorizontal: SPACE.sm,
     pointerEvents: 'box-none',
   },
   alert: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.card },

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { ListScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { SPACE } from '../../constants/theme';
+import { SPACE, TOUCH_SIZE } from '../../constants/theme';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n';
@@ -24,14 +24,16 @@ function UnreadRow({ list: { unread, latest } }) {
       <Text variant="titleSmall" tone="muted">
         {unread ? words.unreadCount(unread) : words.allRead}
       </Text>
-      <Button
-        mode="text"
-        icon="check-all"
-        label={words.markAllRead}
-        busy={readAll.busy}
-        disabled={!unread || readAll.offline}
-        onPress={readAll.run}
-      />
+      {unread > 0 && (
+        <Button
+          mode="text"
+          icon="check-all"
+          label={words.markAllRead}
+          busy={readAll.busy}
+          disabled={readAll.offline}
+          onPress={readAll.run}
+        />
+      )}
     </Row>
   );
 }
@@ -41,7 +43,7 @@ export function NotificationsScreen() {
   const permission = useInbox((inbox) => inbox.permission);
   const header = (
     <View style={styles.header}>
-      {permission in words.permission && <PermissionBanner permission={permission} />}
+      {['askable', 'denied'].includes(permission) && <PermissionBanner permission={permission} />}
       {query.items.length > 0 && <UnreadRow list={query.data} />}
     </View>
   );
@@ -58,5 +60,5 @@ export function NotificationsScreen() {
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.md },
-  unread: { marginVertical: -SPACE.sm },
+  unread: { minHeight: TOUCH_SIZE + SPACE.xs, marginVertical: -SPACE.sm },
 });

@@ -30,11 +30,12 @@ export function alertOf(arrivals) {
     return { id, title: item.title, body: item.body, look: notificationLook(item), data };
   }
   const named = news.slice(-TITLES_SHOWN).reverse();
-  const titles = named.map(({ title }) => title).join(', ');
+  const lines = named.map(({ title }) => title);
+  if (news.length > named.length) lines.push(t.notifications.andMore(news.length - named.length));
   return {
     id,
     title: t.notifications.several(news.length),
-    body: t.notifications.andMore(titles, news.length - named.length),
+    body: lines.join('\n'),
     look: { icon: 'bell-ring', tone: 'warning' },
     data: { target: { name: 'Tabs', params: { screen: 'Notifications' } }, readIds: [] },
   };

@@ -8,6 +8,8 @@ import { LinkRow } from '../../components/ListRows';
 import { PersonSummary } from '../../components/PersonSummary';
 import { Screen } from '../../components/Screen';
 import { Summary } from '../../components/Summary';
+import { Tag } from '../../components/Tag';
+import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { signOut } from '../../services/auth';
 import { pushChannel } from '../../services/pushChannel';
@@ -17,6 +19,12 @@ import { zoneLabel } from '../account/TimeZoneScreen';
 import { AlertPreferences, DisplayPreferences } from './Preferences';
 
 const words = t.profile;
+
+function WaitingCount() {
+  const count = useServerData('/dashboard').data?.awaitingApproval;
+  return count > 0 && <Tag tone="warning" label={words.waiting(count)} />;
+}
+
 const LINKS = [
   {
     to: 'Approvals',
@@ -24,7 +32,7 @@ const LINKS = [
     row: {
       icon: 'clipboard-check-outline',
       label: t.commands.approvals,
-      hint: words.approvalsHint,
+      aside: <WaitingCount />,
     },
   },
   {

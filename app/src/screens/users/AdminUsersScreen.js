@@ -7,13 +7,12 @@ import { ListScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
-import { matcherFor } from '../../i18n/search';
+import { matcherFor, SEARCH_FROM_ITEMS } from '../../i18n/search';
 import { useOffline } from '../../stores/connection';
 import { useSession } from '../../stores/session';
 import { InviteCard } from './InviteCard';
 
 const words = t.users;
-const SEARCH_FROM_PEOPLE = 8;
 
 const section = (heading, items) => (items.length ? [{ id: heading, heading }, ...items] : []);
 
@@ -66,7 +65,7 @@ export function AdminUsersScreen({ navigation }) {
     if (query.data && !inviteQuery.data && inviteQuery.failure) {
       return <Banner message={words.invitesFailed} />;
     }
-    if (people >= SEARCH_FROM_PEOPLE || search) {
+    if (people >= SEARCH_FROM_ITEMS || search) {
       return <SearchField label={words.search} value={search} onChange={setSearch} />;
     }
     const alone = users.length === 1 && inviteQuery.data?.items.length === 0;

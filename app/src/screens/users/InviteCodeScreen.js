@@ -45,7 +45,7 @@ export function InviteCodeScreen({ navigation, route }) {
         />
       )}
       <Card title={words.code} aside={<Tag tone="primary" label={t.common.role[invite.role]} />}>
-        <CopyPanel name={words.code} value={code} testID="code" />
+        <CopyPanel large name={words.code} value={code} testID="code" />
         <Text tone="muted">{words.codeHint(dateTime(invite.expiresAt))}</Text>
       </Card>
       <Card title={words.howToJoin}>
@@ -59,4 +59,7 @@ export function InviteCodeScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ step: { alignItems: 'flex-start' }, words: { flex: 1 } });
+const styles = StyleSheet.create({
+  step: { alignItems: 'flex-start' },
+  words: { flex: 1, minWidth: 0 },
+});

@@ -11,21 +11,20 @@ import { t } from '../../i18n';
 const OPTIONS = ROLES.map((value) => ({ value, label: t.common.role[value] }));
 
 function Rung({ role, held }) {
-  const tone = held ? undefined : 'muted';
   return (
     <Row style={styles.rung}>
-      <Icon name={held ? 'check-circle' : 'minus-circle-outline'} tone={held ? 'good' : 'muted'} />
+      <Icon name={held ? 'check-bold' : 'lock-outline'} tone={held ? 'good' : 'muted'} />
       <View style={styles.words}>
-        <Text variant="titleSmall" tone={tone}>
-          {t.common.role[role]}
+        <Text tone={held ? undefined : 'muted'}>{t.users.may[role]}</Text>
+        <Text variant="bodySmall" tone="muted">
+          {t.users.heldBy[role]}
         </Text>
-        <Text tone={tone}>{t.users.may[role]}</Text>
       </View>
     </Row>
   );
 }
 
-/** The form's `role`, over a line on each role. Those that the choice includes are ticked. */
+/** The form's `role`, over what each role adds. What the chosen one may do is ticked. */
 export function RoleField({ form, disabled }) {
   const chosen = ROLES.indexOf(useWatch({ control: form.control, name: 'role' }));
   return (

@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { createMailer } from '../server/mail/mailer.js';
+import { openPostOffice } from '../server/test/support/post-office.js';
+import { ok, PASSWORD } from '../server/test/support/world.js';
+import { startSite } from './support/site.js';
+
+const postOffice = await openPostOffice();
+const site = await startSite({ mailer: createMailer(postOffice) });
+after(() => Promise.all([site.close(), postOffice.close()]));
+
+test('someone is invited, joins, changes role, and is deactivated', async (t) => {
+  const email = 'kai@example.com';
+  const plant = await site.world.createPlant();
+  const admin = await site.openPhone(t, { as: plant.admin });
+  await admin.openTab('Profile');
+  await admin.tap(/^Users/);
+  await admin.tap('Invite someone');
+  await admin.fill('Email', email);
+  await admin.field('Role').selectOption('supervisor');
+  await admin.tap('Send invite');
+  await admin.see('Invite mailed');
+  const { code } = await postOffice.letterTo(email);
+  assert.equal(await admin.page.getByTestId('code').innerText(), code);
+  await admin.tap('Done');
+  await admin.see('Open invites');
+
+  const kai = await site.openPhone(t);
+  await kai.tap('Join with an invite');
+  await kai.fill('Code', code.toLowerCase().replaceAll('-', ' '));
+  await kai.fill('Your name', 'Kai');
+  await kai.fill('Password', PASSWORD);
+  await kai.tap('Join plant');
+  await kai.openTab('Profile');
+  await kai.tap(/^Approvals/);
+  await kai.see('Nothing to approve');
+
+  await admin.tap(/^Kai /);
+  await admin.field('Role').selectOption('operator');
+  await admin.tap('Save');
+  await kai.see('Your role is now Operator.');
+  await kai.see('Notify me of');
+  assert.equal(await kai.button(/^Approvals/).count(), 0);
+
+  await admin.tap(/^Kai /);
+  await admin.tap('Deactivate');
+  await admin.see('Deactivate Kai?');
+  await admin.tap('Deactivate');
+  await admin.button('Reactivate').waitFor();
+  await kai.see(/^Your account was deactivated/);
+});
+
+test('a forgotten password is replaced with a mailed code', async (t) => {
+  const { email } = (await site.world.createPlant()).admin;
+  const password = 'rollers keep rolling';
+  const phone = await site.openPhone(t);
+  await phone.fill('Email', email);
+  await phone.tap('Forgot password?');
+  await phone.tap('Mail me a code');
+  await phone.see('Check your mail');
+  await phone.fill('Code', (await postOffice.letterTo(email)).code);
+  await phone.fill('New password', password);
+  await phone.tap('Set password');
+  await phone.see('No devices yet');
+  ok(await site.world.caller().post('/auth/login', { email, password }));
+});
+
+test('a secret is replaced, and the device is then retired', async (t) => {
+  const plant = await site.world.createPlant();
+  const device = await plant.addDevice({ name: 'Stacker' });
+  const phone = await site.openPhone(t, { as: plant.admin });
+  await phone.openTab('Profile');
+  await phone.tap(/^Devices/);
+  await phone.tap(/^Stacker/);
+  await phone.tap(/^Replace secret/);
+  await phone.tap('Replace secret');
+  const secret = await phone.page.getByTestId('secret').innerText();
+  const gateway = site.world.caller(() => secret);
+  assert.equal((await device.sample()).status, 401);
+  ok(await gateway.get('/ingest/commands'));
+
+  await phone.tap('Done');
+  await phone.tap(/^Retire device/);
+  await phone.tap('Retire device');
+  await phone.see('Retired');
+  assert.equal((await gateway.get('/ingest/commands')).status, 401);
+});
