@@ -63,10 +63,11 @@ test('a scale that hangs does not hold up another', async (t) => {
     { secret: first.secret, modbus: { ...hung.modbus, timeoutMs: 10_000 } },
     { secret: second.secret, modbus: well.modbus },
   ];
-  await startGateway(t, gatewayFile({ server: server.url, scales }));
+  const gateway = await startGateway(t, gatewayFile({ server: server.url, scales }));
   await eventually(async () => (await second.samples()).length >= 3);
   assert.deepEqual(await first.samples(), []);
   hung.sockets.forEach((socket) => socket.resume());
+  await gateway.stop();
 });
 
 test('a stopped server and a killed gateway lose no reading', async (t) => {

@@ -48,7 +48,8 @@ for (const [transport, startScale] of Object.entries(TRANSPORTS)) {
           memory.write(words.replaceAll(' ', ''), 20, 'hex');
           const registers = { ...REGISTERS, flowTph: { address: 10, type, wordOrder, table } };
           const [scale] = await connect(t, { modbus, registers });
-          assert.deepEqual(await read(scale), { ...LOADED, flowTph: value }, words);
+          const reading = await scale.use((session) => session.readRaw());
+          assert.deepEqual(reading, { ...LOADED, flowTph: value }, words);
           await scale.disconnect();
         }
         memory.fill(0, 20, 28);
