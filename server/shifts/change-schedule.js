@@ -3,6 +3,22 @@ import { DAY_MS, MINUTE_MS } from '@conveyor-monitoring/rules/durations';
 const SET_UP_LASTS_MS = DAY_MS;
 const FOR_ALL_HISTORY = 0;
 
+const newestSchedule = (db, plantId) =>
+  db
+    .selectFrom('schedules')
+    .selectAll()
+    .where('plantId', '=', plantId)
+    .orderBy('fromMs', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+const isSetUp = (newest, nowMs) =>
+  !newest || (newest.fromMs === FOR_ALL_HISTORY && nowMs - newest.createdAt < SET_UP_LASTS_MS);
+
+/** Whether a change saved now would apply to all earlier data. */
+export const isSettingUp = async (db, plantId, nowMs) =>
+  isSetUp(await newestSchedule(db, plantId), nowMs);
+
 /**
  * Replaces the plant's shifts with what `change(shifts, tx)` makes of them, one save at a time.
  * In the first day after the first save this is set-up, and applies to all earlier data. Later it
@@ -11,19 +27,11 @@ const FOR_ALL_HISTORY = 0;
 export const changeSchedule = (db, plantId, nowMs, change) =>
   db.transaction().execute(async (tx) => {
     await tx.selectFrom('plants').select('id').where('id', '=', plantId).forNoKeyUpdate().execute();
-    const newest = await tx
-      .selectFrom('schedules')
-      .selectAll()
-      .where('plantId', '=', plantId)
-      .orderBy('fromMs', 'desc')
-      .limit(1)
-      .executeTakeFirst();
+    const newest = await newestSchedule(tx, plantId);
     const shifts = JSON.stringify(await change(newest?.shifts ?? [], tx));
 
-    const settingUp =
-      !newest || (newest.fromMs === FOR_ALL_HISTORY && nowMs - newest.createdAt < SET_UP_LASTS_MS);
     // Never before the newest, in case this server's clock is behind the one that saved that.
-    const fromMs = settingUp
+    const fromMs = isSetUp(newest, nowMs)
       ? FOR_ALL_HISTORY
       : Math.max(nowMs - (nowMs % MINUTE_MS), newest.fromMs);
     await tx

@@ -5,7 +5,7 @@ import { idParams } from '../devices/queries.js';
 import { problems } from '../errors.js';
 import { iso } from '../http/instants.js';
 import { loadCalendar } from './calendar.js';
-import { changeSchedule } from './change-schedule.js';
+import { changeSchedule, isSettingUp } from './change-schedule.js';
 import { presentPeriod } from './present.js';
 
 const MAX_SHIFTS = 50;
@@ -34,6 +34,7 @@ export async function shiftRoutes(app) {
       return {
         items: calendar.schedules.at(-1)?.shifts ?? [],
         current: presentPeriod(periodAt(calendar, nowMs)),
+        settingUp: await isSettingUp(db, plant.id, nowMs),
         serverTime: iso(nowMs),
       };
     },

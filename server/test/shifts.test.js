@@ -70,6 +70,7 @@ test('set-up applies to all history; a later change leaves the past alone', asyn
   ]);
 
   world.setTime('2026-06-11T09:59:59Z');
+  assert.equal(ok(await plant.admin.get('/shifts')).settingUp, true);
   ok(await save(plant.admin, { ...day, end: '16:00' }, day.id));
   assert.deepEqual(await production(plant, device, '2026-06-09'), [
     'Unscheduled 840.00',
@@ -77,6 +78,7 @@ test('set-up applies to all history; a later change leaves the past alone', asyn
   ]);
 
   world.setTime('2026-06-11T10:00:30Z');
+  assert.equal(ok(await plant.admin.get('/shifts')).settingUp, false);
   ok(await save(plant.admin, { ...day, name: 'Short', start: '08:00', end: '12:00' }, day.id));
   world.setTime('2026-06-12T09:00:00Z');
   assert.equal((await plant.admin.delete(`/shifts/${day.id}`)).status, 204);

@@ -50,9 +50,12 @@ export const detail = {
   },
   gone: (span) => `${span} gone`,
   left: (span) => `${span} left`,
-  stoodStill: (span) => `Stopped for ${span}`,
+  lost: {
+    stopped: (span) => `${span} stopped`,
+    empty: (span) => `${span} empty`,
+    noData: (span) => `${span} no data`,
+  },
   noStops: 'No stops',
-  noDataFor: (span) => `no data for ${span}`,
-  usualStops: (span) => `It usually stops for ${span} in the whole shift`,
+  usualStops: (span) => `Usually ${span} stopped in the whole shift`,
   gapTonnes: (mass) => `Includes ${mass} counted across a silence that began before the start.`,
 };

@@ -27,21 +27,15 @@ export const events = {
   resetOf: (from, to) => `It fell from ${from} to ${to}.`,
   recovered: (when) => `The reading recovered at ${when}.`,
 
+  // `by` is a name, or null where the server or the device acted.
   command: {
-    pending_approval: (command) => `${command} requested`,
-    approved: (command) => `${command} approved`,
-    rejected: (command) => `${command} rejected`,
-    sent: (command) => `${command} sent`,
-    acknowledged: (command) => `${command} acknowledged`,
-    failed: (command) => `${command} failed`,
-    expired: (command) => `${command} expired`,
-    late_result: (command) => `${command} answered after it expired`,
+    pending_approval: (by) => `Requested by ${by}.`,
+    approved: (by) => `Approved by ${by}.`,
+    rejected: (by) => `Rejected by ${by}.`,
+    sent: () => 'Sent to the device.',
+    acknowledged: () => 'The device carried it out.',
+    failed: () => 'The device could not carry it out.',
+    expired: () => 'It expired.',
+    late_result: () => 'An answer came after it had expired.',
   },
-  commandNames: {
-    zero_calibration: () => 'Zero calibration',
-    reset_totalizer: () => 'Totalizer reset',
-    restart_gateway: () => 'Gateway restart',
-    set_speed_alarm: (limit) => `Speed limit of ${limit}`,
-  },
-  by: (name) => `By ${name}`,
 };

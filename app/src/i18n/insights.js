@@ -1,9 +1,11 @@
 export const insights = {
   week: 'Shifts, last 7 days',
   days: 'Day',
-  perDay: (unit) => `${unit} a day`,
+  basis: {
+    metric: 'Tonnes, by the day that each shift began',
+    imperial: 'Short tons, by the day that each shift began',
+  },
   inProgress: 'In progress',
-  stopped: (span) => `${span} stopped`,
   thousands: (count) => `${count}k`,
   millions: (count) => `${count}M`,
 
@@ -13,8 +15,10 @@ export const insights = {
   noData: 'No data',
   percent: (percent) => `${percent}%`,
   byHour: { metric: 'Tonnes by hour', imperial: 'Short tons by hour' },
+  catchUp: 'What was carried during a silence counts in the hour that the readings came back.',
   stops: 'Stops',
   stopCount: (count, span) => `${count} ${count === 1 ? 'stop' : 'stops'} · ${span}`,
+  stopAt: (time) => `Stop at ${time}`,
   longest: 'Longest',
   noStops: 'The belt did not stop.',
   noStopsKnown: 'No stop was seen while the device was reporting.',

@@ -18,6 +18,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: (count) => new Uint8Array(count).fill(7) }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },

@@ -6,8 +6,11 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** Switches a view between a few `{ value, label | icon, spoken? }`, on one line on any phone. */
-export function Segments({ label, options, value, onChange }) {
+/**
+ * Switches a view between a few `{ value, label | icon, spoken? }`, on one line on any phone.
+ * `even` gives short labels equal widths.
+ */
+export function Segments({ label, options, value, onChange, even }) {
   const { colors, tones } = useTheme();
   const track = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   const raised = { backgroundColor: tones.primary.container, borderColor: colors.primary };
@@ -23,12 +26,18 @@ export function Segments({ label, options, value, onChange }) {
             aria-checked={chosen}
             aria-label={option.spoken}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && raised]}
+            style={[styles.segment, even && styles.even, chosen && raised]}
           >
             {option.icon ? (
               <Icon name={option.icon} tone={tone} />
             ) : (
-              <Text variant="titleSmall" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <Text
+                variant="titleSmall"
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={!even && styles.word}
+              >
                 {option.label}
               </Text>
             )}
@@ -41,6 +50,8 @@ export function Segments({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   track: { gap: 0, borderWidth: 1, borderRadius: RADIUS.field },
+  word: { fontSize: 13 },
+  even: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

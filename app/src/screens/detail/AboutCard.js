@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { MetricGrid } from '../../components/Metric';
 import { Text } from '../../components/Text';
+import { SPACE } from '../../constants/theme';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
 
@@ -10,29 +10,30 @@ export function AboutCard({ device }) {
   const { serial, beltLine, location, speedAlarmLimit, totalizerT } = device;
   const facts = {
     serial,
-    beltLine,
+    totalizer: withUnit(totalizerT, 'mass'),
     capacity: withUnit(device.capacityTph, 'flow'),
     limit: speedAlarmLimit ? withUnit(speedAlarmLimit, 'speed') : t.detail.noLimit,
-    totalizer: withUnit(totalizerT, 'mass'),
+    beltLine,
     location,
   };
   return (
     // The header cuts a long name short, so it stands here in full.
     <Card title={t.detail.about(device.name)}>
-      <MetricGrid>
+      <View style={styles.facts}>
         {Object.entries(facts).map(([name, value]) => (
           <View key={name} style={styles.fact}>
             <Text variant="bodySmall" tone="muted">
               {t.detail.facts[name]}
             </Text>
-            <Text numeric={name === 'totalizer'} selectable>
-              {value || t.common.noValue}
-            </Text>
+            <Text selectable>{value || t.common.noValue}</Text>
           </View>
         ))}
-      </MetricGrid>
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ fact: { gap: 2 } });
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm + SPACE.xs },
+  fact: { width: '50%', paddingRight: SPACE.sm },
+});

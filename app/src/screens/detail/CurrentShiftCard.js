@@ -11,11 +11,10 @@ import { SPACE } from '../../constants/theme';
 import { usePlantTime } from '../../hooks/usePlantTime';
 import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
-import { formatMinutes } from '../../i18n/time';
 import { GapNote } from './insights/GapNote';
-import { StateBar } from './insights/StateBar';
 import { useShiftInsight } from './insights/useShiftInsight';
 import { paceAgainstUsual } from './pace';
+import { ShiftProgress } from './ShiftProgress';
 
 const PACE_LOOK = {
   ahead: { icon: 'trending-up', tone: 'good' },
@@ -23,37 +22,12 @@ const PACE_LOOK = {
   behind: { icon: 'trending-down', tone: 'warning' },
 };
 
-const Note = (props) => <Text variant="bodySmall" tone="muted" numeric {...props} />;
-
 function PaceTag({ pace, live }) {
   const against = paceAgainstUsual(pace);
   if (!against) return null;
   const { icon, tone } = PACE_LOOK[against.verdict];
   const label = t.detail.pace[against.verdict](against.percent);
   return <Tag bare icon={icon} tone={live ? tone : 'muted'} label={label} />;
-}
-
-function Progress({ pace, timeline }) {
-  const { stopMinutes, noDataMinutes, usual } = pace;
-  const stops = [
-    stopMinutes > 0 ? t.detail.stoodStill(formatMinutes(stopMinutes)) : t.detail.noStops,
-    noDataMinutes > 0 && t.detail.noDataFor(formatMinutes(noDataMinutes)),
-  ];
-  return (
-    <>
-      <View style={styles.progress}>
-        <StateBar period={pace} timeline={timeline} height={20} />
-        <Row spread>
-          <Note>{t.detail.gone(formatMinutes(pace.elapsedMinutes))}</Note>
-          <Note>{t.detail.left(formatMinutes(pace.remainingMinutes))}</Note>
-        </Row>
-      </View>
-      <View>
-        <Text variant="titleSmall">{stops.filter(Boolean).join(' · ')}</Text>
-        {usual && <Note>{t.detail.usualStops(formatMinutes(usual.stopMinutes))}</Note>}
-      </View>
-    </>
-  );
 }
 
 /** How the shift is going, when the belt stood still, and whether that is normal. */
@@ -93,7 +67,9 @@ export function CurrentShiftCard({ device, stale, onOpen }) {
         />
         {pace && <PaceTag pace={pace} live={live} />}
       </Row>
-      {pace && device.lastSeenAt && <Progress pace={pace} timeline={insight?.timeline} />}
+      {pace && device.lastSeenAt && (
+        <ShiftProgress pace={pace} timeline={insight?.timeline} stale={stale} />
+      )}
       {pace && <GapNote gapTonnes={pace.gapTonnes} />}
       {shift.shiftId && (
         <View style={[styles.outlook, rule]}>
@@ -128,6 +104,5 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   total: { alignItems: 'flex-end' },
-  progress: { gap: SPACE.xs },
   outlook: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: SPACE.sm + SPACE.xs },
 });

@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListScreen } from '../../components/Screen';
-import { frameStyles } from '../../components/ScreenFrame';
 import { SPACE } from '../../constants/theme';
 import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
@@ -15,11 +14,13 @@ import { useEventList } from './events/useEventList';
 import { ShiftStrip } from './insights/ShiftStrip';
 import { NowCard } from './NowCard';
 import { TrendsCard } from './trends/TrendsCard';
+import { useIsOld } from './useIsOld';
 
 /** The cards are the header of the events' list, so that the screen is one virtualised scroll. */
 function DeviceDetail({ navigation, deviceId, trendPeriod }) {
   const query = useServerData(`/devices/${deviceId}/latest`, { persist: true });
-  const { data: latest, stale } = query;
+  const latest = query.data;
+  const stale = useIsOld(query);
   const events = useEventList(latest?.id);
   const canManage = useCan('devices.manage');
   const list = useRef(null);
@@ -60,7 +61,7 @@ function DeviceDetail({ navigation, deviceId, trendPeriod }) {
         deviceId={deviceId}
         capacityTph={latest.capacityTph}
         speedLimitMps={latest.speedAlarmLimit}
-        online={latest.status === 'online' && !latest.retired}
+        online={latest.status === 'online' && !latest.retired && !stale}
         period={trendPeriod}
       />
       <ShiftStrip deviceId={deviceId} onOpen={openShift} />
@@ -76,7 +77,7 @@ function DeviceDetail({ navigation, deviceId, trendPeriod }) {
       action={edit}
       query={{ ...query, refresh }}
       header={cards}
-      listProps={{ ...(latest && events.listProps), ref: list, contentContainerStyle: CONTENT }}
+      listProps={{ ...(latest && events.listProps), ref: list }}
     />
   );
 }
@@ -86,5 +87,4 @@ export const DeviceDetailScreen = ({ navigation, route: { params } }) => (
   <DeviceDetail key={params.deviceId} navigation={navigation} {...params} />
 );
 
-const styles = StyleSheet.create({ cards: { gap: SPACE.md }, joined: { gap: 0 } });
-const CONTENT = [frameStyles.column, frameStyles.content, styles.joined];
+const styles = StyleSheet.create({ cards: { gap: SPACE.md } });

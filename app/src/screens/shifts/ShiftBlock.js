@@ -1,5 +1,6 @@
 import { DAY_MINUTES, endsNextDay, WEEKDAY_NAMES } from '@conveyor-monitoring/rules/shifts';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACE } from '../../constants/theme';
@@ -8,20 +9,21 @@ import { t } from '../../i18n';
 
 const NAMED_FROM_MINUTES = 240;
 // Alpha, as hex. A tint keeps the name readable on any colour that a shift was given.
-const TINT = { resting: '2E', onNow: '5C' };
+const TINT = { light: { resting: '2E', onNow: '5C' }, dark: { resting: '4D', onNow: '70' } };
 
 export const shareOfDay = (minutes) => `${(100 * minutes) / DAY_MINUTES}%`;
 
 /** The part of a shift that falls on one day. An edge cut by midnight is left square. */
 export function ShiftBlock({ block: { shift, startsOn, from, to, carriedOver }, onNow, onEdit }) {
   const colour = useShiftColour()(shift.colour);
+  const tint = TINT[useTheme().dark ? 'dark' : 'light'];
   const Frame = onEdit ? Touchable : View;
   const spoken = t.shifts.block(shift, WEEKDAY_NAMES[startsOn - 1]);
   const runsOn = !carriedOver && endsNextDay(shift) && shift.end !== '00:00';
-  const look = {
-    backgroundColor: colour + (onNow ? TINT.onNow : TINT.resting),
-    borderColor: onNow ? colour : 'transparent',
-  };
+  const look = [
+    { backgroundColor: colour + (onNow ? tint.onNow : tint.resting) },
+    onNow && { borderColor: colour, borderWidth: 2 },
+  ];
   return (
     <View style={[styles.place, { left: shareOfDay(from), width: shareOfDay(to - from) }]}>
       <Frame
@@ -47,7 +49,7 @@ export function ShiftBlock({ block: { shift, startsOn, from, to, carriedOver }, 
 
 const styles = StyleSheet.create({
   place: { position: 'absolute', top: 0, bottom: 0, minWidth: 6, paddingHorizontal: 1 },
-  block: { flex: 1, justifyContent: 'center', borderWidth: 2, borderRadius: 8 },
+  block: { flex: 1, justifyContent: 'center', borderRadius: 8 },
   carriedOver: { borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   runsOn: { borderRightWidth: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   name: { textAlign: 'center', paddingHorizontal: SPACE.xs / 2 },

@@ -40,7 +40,11 @@ export function WeekCalendar({ shifts, current, onEdit }) {
   const blocks = blocksOf(shifts);
   const isOnNow = ({ shift, startsOn }) =>
     shift.id === current?.shiftId && startsOn === weekdayOf(current.shiftDate);
-  const now = { left: shareOfDay(minuteOfDay(time(nowMs))), backgroundColor: colors.onSurface };
+  const now = {
+    left: shareOfDay(minuteOfDay(time(nowMs))),
+    backgroundColor: colors.onSurface,
+    borderColor: colors.surfaceVariant,
+  };
 
   return (
     <Card
@@ -98,11 +102,12 @@ const styles = StyleSheet.create({
   track: { flex: 1, height: TOUCH_SIZE, borderRadius: 6 },
   now: {
     position: 'absolute',
-    bottom: -3,
-    height: 14,
-    width: 3,
-    marginLeft: -1.5,
-    borderRadius: 2,
+    bottom: -4,
+    width: 12,
+    height: 12,
+    marginLeft: -6,
+    borderWidth: 2,
+    borderRadius: 6,
     pointerEvents: 'none',
   },
 });

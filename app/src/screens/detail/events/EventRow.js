@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Icon } from '../../../components/Icon';
+import { IconDisc } from '../../../components/IconDisc';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SPACE } from '../../../constants/theme';
@@ -13,7 +14,7 @@ import { describeEvent } from './describeEvent';
 /** One line of a day's card. The first of a day is given its `heading`. */
 export const EventRow = memo(function EventRow({ event, heading, endsDay }) {
   const navigation = useNavigation();
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const { time, when } = usePlantTime();
   const { withUnit } = useUnits();
   const { icon, tone, title, text } = describeEvent(event, { withUnit, when });
@@ -33,18 +34,17 @@ export const EventRow = memo(function EventRow({ event, heading, endsDay }) {
         {...(commandId && { onPress: () => navigation.navigate('Command', { commandId }) })}
         style={[styles.row, look, heading && styles.first, endsDay && styles.last]}
       >
-        <View style={[styles.disc, { backgroundColor: tones[tone].container }]}>
-          <Icon name={icon} tone={tone} size={18} />
-        </View>
+        <IconDisc icon={icon} tone={tone} size={32} />
         <View style={styles.words}>
-          <Text variant="titleSmall" tone={commandId && 'primary'}>
-            {title}
-          </Text>
+          <Text variant="titleSmall">{title}</Text>
           {text ? <Text tone="muted">{text}</Text> : null}
         </View>
-        <Text tone="muted" numeric style={styles.time}>
-          {time(event.ts)}
-        </Text>
+        <View style={styles.aside}>
+          <Text tone="muted" numeric>
+            {time(event.ts)}
+          </Text>
+          {commandId && <Icon name="chevron-right" />}
+        </View>
       </Frame>
     </View>
   );
@@ -61,7 +61,6 @@ const styles = StyleSheet.create({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  disc: { alignSelf: 'flex-start', padding: 7, borderRadius: RADIUS.round },
   words: { flex: 1, paddingTop: 6 },
-  time: { paddingTop: 6 },
+  aside: { paddingTop: 6, alignItems: 'flex-end' },
 });

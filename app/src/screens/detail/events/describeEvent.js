@@ -1,15 +1,8 @@
+import { COMMAND_LOOK } from '../../../constants/commands';
 import { STATUS_LOOK } from '../../../constants/states';
 import { t } from '../../../i18n';
 
 const words = t.events;
-
-const COMMAND_TONES = {
-  acknowledged: 'good',
-  failed: 'error',
-  rejected: 'warning',
-  expired: 'warning',
-  late_result: 'warning',
-};
 
 const withRecovery = (sentence, { recoveredAt }, { when }) =>
   recoveredAt ? `${sentence} ${words.recovered(when(recoveredAt))}` : sentence;
@@ -37,12 +30,10 @@ const DESCRIBERS = {
   },
 
   command({ type, value, state, by, reason }, { withUnit }) {
-    const name = words.commandNames[type](withUnit(value, 'speed'));
     return {
-      icon: 'send',
-      tone: COMMAND_TONES[state] ?? 'primary',
-      title: words.command[state](name),
-      text: [by && words.by(by), reason].filter(Boolean).join(': '),
+      ...COMMAND_LOOK[state],
+      title: value == null ? t.commands.type[type] : t.commands.withLimit(withUnit(value, 'speed')),
+      text: [words.command[state](by), reason].filter(Boolean).join(' '),
     };
   },
 };

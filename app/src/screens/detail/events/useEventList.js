@@ -56,6 +56,8 @@ export function useEventList(deviceId) {
     // "Today" turns into "Yesterday" at midnight, with the same items.
     extraData: today(),
     renderItem,
+    ItemSeparatorComponent: null,
+    ListHeaderComponentStyle: null,
     initialNumToRender: 4,
     windowSize: 7,
     onEndReached: list.stale ? undefined : list.loadMore,

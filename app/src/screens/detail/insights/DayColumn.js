@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from '../../../constants/theme';
 import { useShiftColour } from '../../../hooks/useShiftColour';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatDate } from '../../../i18n/time';
-import { shortAmount } from './week';
+import { shortAmount } from '../shortAmount';
 
 const TALLEST = 104;
 const THINNEST = 2;

@@ -8,7 +8,7 @@ import { useShiftColour } from '../../../hooks/useShiftColour';
 import { useUnits } from '../../../hooks/useUnits';
 import { t } from '../../../i18n';
 
-export function HoursCard({ insight: { hours, colour } }) {
+export function HoursCard({ insight: { hours, colour, noDataMinutes } }) {
   const { time } = usePlantTime();
   const units = useUnits();
   const backgroundColor = useShiftColour()(colour);
@@ -39,6 +39,11 @@ export function HoursCard({ insight: { hours, colour } }) {
           </Row>
         ))}
       </View>
+      {noDataMinutes > 0 && most > 0 && (
+        <Text variant="bodySmall" tone="muted">
+          {t.insights.catchUp}
+        </Text>
+      )}
     </Card>
   );
 }

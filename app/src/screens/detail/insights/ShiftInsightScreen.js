@@ -11,14 +11,13 @@ export function ShiftInsightScreen({ navigation, route }) {
   const { deviceId, deviceName, period } = route.params;
   const query = useShiftInsight(deviceId, period, { persist: true });
 
-  function showInTrends() {
-    const { shiftName, startsAt, endsAt } = query.data ?? period;
-    navigation.popTo('DeviceDetail', { deviceId, trendPeriod: { shiftName, startsAt, endsAt } });
-  }
+  const { shiftName, startsAt, endsAt } = query.data ?? period;
+  const show = (trendPeriod) => navigation.popTo('DeviceDetail', { deviceId, trendPeriod });
+  const showInTrends = () => show({ label: shiftName, startsAt, endsAt });
 
   return (
     <Screen
-      title={period.shiftName}
+      title={shiftName}
       subtitle={deviceName}
       query={query}
       footer={<Button icon="chart-line" label={t.insights.showInTrends} onPress={showInTrends} />}
@@ -28,7 +27,7 @@ export function ShiftInsightScreen({ navigation, route }) {
           <SummaryCard insight={insight} stale={query.stale} />
           <TimelineCard insight={insight} />
           <HoursCard insight={insight} />
-          <StopsCard insight={insight} />
+          <StopsCard insight={insight} onShow={show} />
         </>
       )}
     </Screen>

@@ -14,6 +14,7 @@ import { useServerData } from '../../../hooks/useServerData';
 import { useUnits } from '../../../hooks/useUnits';
 import { t } from '../../../i18n';
 import { formatMinutes } from '../../../i18n/time';
+import { KeyRow } from '../KeyRow';
 import { DayColumn } from './DayColumn';
 import { INSIGHT_POLL_MS } from './useShiftInsight';
 import { daysOf, STRIP_DAYS } from './week';
@@ -22,7 +23,8 @@ function PeriodRow({ period, onPress }) {
   const { hours } = usePlantTime();
   const units = useUnits();
   const { shiftId, inProgress, runMinutes, stopMinutes } = period;
-  const stops = stopMinutes > 0 ? t.insights.stopped(formatMinutes(stopMinutes)) : t.detail.noStops;
+  const stops =
+    stopMinutes > 0 ? t.detail.lost.stopped(formatMinutes(stopMinutes)) : t.detail.noStops;
   const timing = inProgress ? t.insights.inProgress : shiftId && hours(period);
   return (
     <Touchable onPress={onPress} style={styles.row}>
@@ -50,6 +52,22 @@ function PeriodRow({ period, onPress }) {
   );
 }
 
+function Key({ periods }) {
+  const shifts = new Map(periods.map((period) => [period.shiftName + period.colour, period]));
+  return (
+    <KeyRow aria-hidden style={styles.key}>
+      {[...shifts].map(([key, { shiftName, colour }]) => (
+        <Row key={key} gap="xs" style={styles.keyed}>
+          <ShiftDot colour={colour} />
+          <Text variant="bodySmall" tone="muted" numberOfLines={1} style={styles.keyed}>
+            {shiftName}
+          </Text>
+        </Row>
+      ))}
+    </KeyRow>
+  );
+}
+
 function Week({ periods, today, onOpen }) {
   const [picked, setPicked] = useState(null);
   const days = daysOf(periods, today);
@@ -70,6 +88,7 @@ function Week({ periods, today, onOpen }) {
           />
         ))}
       </Row>
+      <Key periods={periods} />
       <Divider />
       <View>
         {chosen?.periods.map((period) => (
@@ -89,13 +108,11 @@ export const ShiftStrip = memo(function ShiftStrip({ deviceId, onOpen }) {
     pollMs: INSIGHT_POLL_MS,
     persist: true,
   });
-  const unit = (
-    <Text variant="bodySmall" tone="muted">
-      {t.insights.perDay(units.label('mass'))}
-    </Text>
-  );
   return (
-    <Card title={t.insights.week} aside={unit} style={styles.card}>
+    <Card title={t.insights.week} style={styles.card}>
+      <Text variant="bodySmall" tone="muted" style={styles.basis}>
+        {t.insights.basis[units.system]}
+      </Text>
       <Loaded query={query}>
         {({ items }) => <Week periods={items} today={date(query.updatedAtMs)} onOpen={onOpen} />}
       </Loaded>
@@ -105,6 +122,7 @@ export const ShiftStrip = memo(function ShiftStrip({ deviceId, onOpen }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACE.sm, gap: SPACE.sm },
+  basis: { marginTop: -SPACE.sm + 2 },
   week: { gap: SPACE.sm },
   days: { gap: 0, alignItems: 'stretch', marginHorizontal: -SPACE.sm },
   row: {
@@ -116,5 +134,7 @@ const styles = StyleSheet.create({
     paddingRight: 0,
     borderRadius: RADIUS.field,
   },
+  key: { justifyContent: 'center', marginVertical: SPACE.xs },
+  keyed: { flexShrink: 1 },
   words: { flex: 1 },
 });

@@ -9,7 +9,9 @@ import { t } from '../../../i18n';
 import { formatMinutes } from '../../../i18n/time';
 import { STATE_LOOK, StateBar } from './StateBar';
 
-const QUARTERS = [0, 0.25, 0.5, 0.75, 1];
+// Each label's box is centred on its quarter, but for the two at the ends, which stay inside the bar.
+const INNER = { flex: 2, textAlign: 'center' };
+const QUARTERS = [{ flex: 1 }, INNER, INNER, INNER, { flex: 1, textAlign: 'right' }];
 
 /** The whole period on one bar, then a lane for each state, so that colour is not the only clue. */
 export function TimelineCard({ insight }) {
@@ -28,13 +30,19 @@ export function TimelineCard({ insight }) {
     <Card title={t.insights.timeline}>
       <View aria-hidden style={styles.lane}>
         <StateBar period={insight} timeline={timeline} height={32} />
-        <Row spread>
-          {QUARTERS.map((part) => (
-            <Text key={part} variant="bodySmall" tone="muted" maxFontSizeMultiplier={1.2}>
-              {time(startMs + part * (endMs - startMs))}
+        <View style={styles.axis}>
+          {QUARTERS.map((place, quarter) => (
+            <Text
+              key={quarter}
+              variant="bodySmall"
+              tone="muted"
+              maxFontSizeMultiplier={1.1}
+              style={[styles.time, place]}
+            >
+              {time(startMs + (quarter * (endMs - startMs)) / 4)}
             </Text>
           ))}
-        </Row>
+        </View>
       </View>
       {lanes.map(([state, minutes]) => (
         <View key={state} style={styles.lane}>
@@ -63,5 +71,7 @@ export function TimelineCard({ insight }) {
 
 const styles = StyleSheet.create({
   lane: { gap: SPACE.xs },
+  axis: { flexDirection: 'row' },
+  time: { minWidth: 40 },
   share: { minWidth: 42, textAlign: 'right' },
 });

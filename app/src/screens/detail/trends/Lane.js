@@ -1,39 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { SPACE } from '../../../constants/theme';
-import { useUnits } from '../../../hooks/useUnits';
-import { t } from '../../../i18n';
-import { shortAmount } from '../insights/week';
-import { CHART_TEXT, LANE_TITLE_HEIGHT } from './layout';
+import { shortAmount } from '../shortAmount';
+import { LaneTitle } from './LaneTitle';
+import { CHART_TEXT, VALUE_AXIS_WIDTH } from './layout';
 import { Series } from './Series';
 
 const ALARM_SHOWN_ON = { speed: 'speed', totalizer_leap: 'flow' };
 
 const tickLabel = (value) =>
   value >= 10_000 ? shortAmount(value).replace('.0', '') : String(value);
-
-function Title({ lane: { quantity, figures } }) {
-  const units = useUnits();
-  return (
-    <Row spread accessible style={styles.title}>
-      <Text {...CHART_TEXT} variant="titleSmall">
-        {t.common.measure[quantity]}
-        <Text variant="bodySmall" tone="muted">{` ${units.label(quantity)}`}</Text>
-      </Text>
-      <Row>
-        {Object.entries(t.trends.figures).map(([figure, label]) => (
-          <Text {...CHART_TEXT} key={figure} variant="bodySmall" tone="muted">
-            {`${label} `}
-            <Text variant="labelMedium">{units.number(figures[figure], quantity)}</Text>
-          </Text>
-        ))}
-      </Row>
-    </Row>
-  );
-}
 
 /** One measure on its own scale: its figures for the range, then its plot. */
 export function Lane({ plot, lane, ticks, bands, colour }) {
@@ -44,11 +22,14 @@ export function Lane({ plot, lane, ticks, bands, colour }) {
   const grid = [...scale.ticks.map(across), ...ticks.map(({ atMs }) => down(atMs))].join('');
   const marks = plot.columns
     .filter(({ alarms }) => alarms.some((type) => ALARM_SHOWN_ON[type] === quantity))
-    .map(({ middleMs }) => `M${plot.xOf(middleMs) - 5} 0h10l-5 8Z`);
+    .map(
+      ({ middleMs }) =>
+        `M${Math.max(0, Math.min(plot.xOf(middleMs) - 5, plot.width - 10))} 0h10l-5 8Z`,
+    );
 
   return (
     <View>
-      <Title lane={lane} />
+      <LaneTitle lane={lane} width={plot.width + VALUE_AXIS_WIDTH} />
       <View aria-hidden>
         <Svg width={plot.width} height={height}>
           {bands.map(({ key, left, width, fill }) => (
@@ -59,7 +40,7 @@ export function Lane({ plot, lane, ticks, bands, colour }) {
               width={width}
               height={yOf(scale.bottom) - yOf(scale.top)}
               fill={fill}
-              opacity={0.07}
+              opacity={0.05}
             />
           ))}
           <Path d={grid} stroke={colors.outline} strokeWidth={0.5} />
@@ -86,6 +67,5 @@ export function Lane({ plot, lane, ticks, bands, colour }) {
 }
 
 const styles = StyleSheet.create({
-  title: { height: LANE_TITLE_HEIGHT, alignItems: 'baseline', paddingTop: 9 },
   tick: { position: 'absolute', fontSize: 11, maxWidth: 48 },
 });

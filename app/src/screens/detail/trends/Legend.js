@@ -6,6 +6,7 @@ import { Text } from '../../../components/Text';
 import { SPACE } from '../../../constants/theme';
 import { useUnits } from '../../../hooks/useUnits';
 import { t } from '../../../i18n';
+import { KeyRow } from '../KeyRow';
 
 const Key = ({ label, ...path }) => (
   <Row gap="xs">
@@ -23,7 +24,7 @@ export function Legend({ lanes, hasAlarms, colour }) {
   const units = useUnits();
   const { legend } = t.trends;
   return (
-    <Row wrap style={styles.legend}>
+    <KeyRow style={styles.legend}>
       <Key label={legend.average} d="M0 5H16" stroke={colour} strokeWidth={2} />
       <Key label={legend.spread} d="M0 0H16V10H0Z" fill={colour} opacity={0.25} />
       {hasAlarms && <Key label={legend.alarm} d="M3 1h10l-5 8Z" fill={tones.error.main} />}
@@ -39,10 +40,10 @@ export function Legend({ lanes, hasAlarms, colour }) {
             strokeDasharray="4 2"
           />
         ))}
-    </Row>
+    </KeyRow>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { marginTop: SPACE.sm, columnGap: SPACE.md, rowGap: SPACE.xs },
+  legend: { marginTop: SPACE.sm },
 });

@@ -21,10 +21,10 @@ const OPTIONS = [
 ];
 
 /** Only a valid pair of dates reaches `onChange`, so the chart stays while one is being typed. */
-export function RangePicker({ range, showsShift, onChange }) {
+export function RangePicker({ range, showsPeriod, onChange }) {
   const today = usePlantTime().today();
   const [dates, setDates] = useState({ from: addDays(today, -2), to: today });
-  const chosen = showsShift ? null : (range.last ?? CUSTOM);
+  const chosen = showsPeriod ? null : (range.last ?? CUSTOM);
   const problem = dateRangeInput.safeParse(dates).error?.issues[0].message;
 
   function chooseDates(next) {
@@ -38,7 +38,7 @@ export function RangePicker({ range, showsShift, onChange }) {
 
   return (
     <>
-      <Segments label={t.trends.range} options={OPTIONS} value={chosen} onChange={choose} />
+      <Segments even label={t.trends.range} options={OPTIONS} value={chosen} onChange={choose} />
       {chosen === CUSTOM && (
         <FieldFrame error={problem}>
           <Row>

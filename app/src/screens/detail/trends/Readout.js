@@ -10,15 +10,15 @@ import { usePlantTime } from '../../../hooks/usePlantTime';
 import { t } from '../../../i18n';
 import { formatMinutes } from '../../../i18n/time';
 import { CHART_TEXT, READOUT_HEIGHT } from './layout';
+import { spanInWords } from './reading';
 
 const Line = (props) => <Text {...CHART_TEXT} {...props} />;
 
 function Range({ plot: { fromMs, toMs, columnMs } }) {
-  const { date, dateTime, time } = usePlantTime();
-  const until = date(toMs) === date(fromMs) ? time(toMs) : dateTime(toMs);
+  const plantTime = usePlantTime();
   return (
     <View style={styles.box}>
-      <Line variant="titleSmall">{`${dateTime(fromMs)} – ${until}`}</Line>
+      <Line variant="titleSmall">{spanInWords(fromMs, toMs, plantTime)}</Line>
       <Line variant="bodySmall" tone="muted">
         {t.trends.averages(formatMinutes(columnMs / MINUTE_MS))}
       </Line>

@@ -7,6 +7,7 @@ import { Tag } from '../../../components/Tag';
 import { SPACE } from '../../../constants/theme';
 import { useServerData } from '../../../hooks/useServerData';
 import { t } from '../../../i18n';
+import { useIsOld } from '../useIsOld';
 import { CHART_HEIGHT } from './layout';
 import { RangePicker } from './RangePicker';
 import { FIRST_RANGE, pollMsOf } from './ranges';
@@ -16,8 +17,8 @@ import { TrendChart } from './TrendChart';
 export const TrendsCard = memo(function TrendsCard({ deviceId, online, period, ...limits }) {
   const [picked, setPicked] = useState({ range: FIRST_RANGE, after: undefined });
   const [width, setWidth] = useState(0);
-  const showsShift = Boolean(period) && picked.after !== period;
-  const range = showsShift ? { from: period.startsAt, to: period.endsAt } : picked.range;
+  const showsPeriod = Boolean(period) && picked.after !== period;
+  const range = showsPeriod ? { from: period.startsAt, to: period.endsAt } : picked.range;
   const query = useServerData(`/devices/${deviceId}/telemetry`, {
     params: range,
     pollMs: pollMsOf(range),
@@ -25,11 +26,12 @@ export const TrendsCard = memo(function TrendsCard({ deviceId, online, period, .
     persist: range.last === FIRST_RANGE.last,
   });
   const { data, loading, stale } = query;
+  const old = useIsOld(query, pollMsOf(range));
 
   let aside = null;
   if (loading && data) aside = <ActivityIndicator aria-label={t.common.loading} size={18} />;
-  else if (showsShift) aside = <Tag tone="primary" label={period.shiftName} />;
-  else if (data && range.last && online && !stale) {
+  else if (showsPeriod) aside = <Tag tone="primary" label={period.label} />;
+  else if (data && range.last && online && !old) {
     aside = <Tag tone="good" icon="access-point" label={t.trends.live} />;
   }
 
@@ -50,7 +52,7 @@ export const TrendsCard = memo(function TrendsCard({ deviceId, online, period, .
     >
       <RangePicker
         range={range}
-        showsShift={showsShift}
+        showsPeriod={showsPeriod}
         onChange={(next) => setPicked({ range: next, after: period })}
       />
       <View testID="trend" onLayout={measure} style={data?.summary !== null && styles.reserved}>

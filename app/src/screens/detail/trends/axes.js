@@ -6,7 +6,7 @@ const TICK_STEPS_MS = [
   ...TICK_MINUTES.map((minutes) => minutes * MINUTE_MS),
   ...TICK_DAYS.map((days) => days * DAY_MS),
 ];
-const LABEL_ROOM = 56;
+const LABEL_ROOM = 48;
 // Steps are counted from a Monday, so that weekly ticks fall on Mondays.
 const A_MONDAY_MS = Date.UTC(2024, 0, 1);
 
@@ -25,12 +25,12 @@ export function timeTicks({ fromMs, toMs, width }, offsetAt) {
   return ticks;
 }
 
-const ROUND = [1, 1.2, 1.6, 2, 2.4, 3, 4, 5, 6, 8, 10];
-const HEADROOM = 1.04;
+const ROUND = [1, 1.2, 1.4, 1.6, 2, 2.4, 3, 3.6, 4, 5, 6, 7, 8, 10];
+const HEADROOM = 1.1;
 
-/** From zero, or a lower value, to a round number above `highest` whose half is round too. */
-export function valueScale(lowest, highest) {
-  const reach = highest > 0 ? highest * HEADROOM : 1;
+/** From zero, or a lower value, to a round number clear of `highest` that takes in `ceiling`. */
+export function valueScale(lowest, highest, ceiling) {
+  const reach = Math.max(highest * HEADROOM, ceiling, 0) || 1;
   const power = 10 ** Math.floor(Math.log10(reach));
   const top = Number((ROUND.find((round) => round * power >= reach) * power).toPrecision(2));
   return { bottom: Math.min(0, lowest), top, ticks: [0, top / 2, top] };

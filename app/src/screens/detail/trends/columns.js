@@ -9,7 +9,7 @@ export const MEASURES = [
 ];
 
 const BUCKET_MINUTES = { '1m': 1, '15m': 15, '1h': 60 };
-const COLUMN_MINUTES = [1, 2, 3, 5, 10, 15, 30, 60, 120, 180, 240, 360, 720, 1440];
+const COLUMN_MINUTES = [1, 2, 3, 5, 10, 15, 30, 60, 120, 180, 360, 720, 1440];
 
 function columnMsFor(spanMs, bucket, width) {
   const fits = (minutes) =>

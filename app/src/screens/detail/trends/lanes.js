@@ -12,7 +12,7 @@ export function lanesOf(summary, ceilings, toDisplay) {
     const figures = summary[average];
     const ceiling = ceilings[quantity] ?? null;
     const shown = (value) => toDisplay(value, quantity);
-    const scale = valueScale(shown(figures.min), shown(Math.max(figures.max, ceiling ?? 0)));
+    const scale = valueScale(shown(figures.min), shown(figures.max), shown(ceiling ?? 0));
     const height = LANE_HEIGHTS[quantity];
     const yOf = (value) =>
       LANE_INSET + ((height - 2 * LANE_INSET) * (scale.top - value)) / (scale.top - scale.bottom);

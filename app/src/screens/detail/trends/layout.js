@@ -1,6 +1,6 @@
 // Fixed heights, since the cursor and the shift bands are laid over all three lanes at once.
 export const READOUT_HEIGHT = 64;
-export const LANE_TITLE_HEIGHT = 34;
+export const LANE_TITLE_HEIGHT = 38;
 export const LANE_HEIGHTS = { flow: 112, speed: 64, load: 64 };
 export const LANES_HEIGHT = Object.values(LANE_HEIGHTS).reduce(
   (sum, height) => sum + LANE_TITLE_HEIGHT + height,

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@conveyor-monitoring/rules/durations';
 import { t } from '../../../i18n';
+import { formatDate } from '../../../i18n/time';
 import { MEASURES } from './columns';
 
 /** A column in words. `format` has the functions of `usePlantTime` and `useUnits`. */
@@ -17,4 +18,13 @@ export function readingOf({ startMs, values, alarms }, { columnMs }, format) {
   const said = measures.map(({ name, average, peak }) => `${name} ${average}, ${peak}`);
   const spoken = [when, alarm, ...(values ? said : [t.trends.noData])].filter(Boolean).join('. ');
   return { when, alarm, measures, spoken };
+}
+
+/** `6 Jan, 03:10 – 11:10`, or for whole plant days `Mon 4 Jan – Wed 6 Jan` */
+export function spanInWords(fromMs, toMs, { date, time, dateTime }) {
+  if (time(fromMs) === '00:00' && time(toMs) === '00:00') {
+    const dates = new Set([date(fromMs), date(toMs - MINUTE_MS)]);
+    return [...dates].map((day) => formatDate(day)).join(' – ');
+  }
+  return `${dateTime(fromMs)} – ${date(toMs) === date(fromMs) ? time(toMs) : dateTime(toMs)}`;
 }
