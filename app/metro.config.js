@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The web build has these compiled in, and Metro's cache would not notice that they changed.
+config.cacheVersion += Object.values(require('./app.config').extra).filter(Boolean).join(' ');
+
 // A module runs when it is first used, so a cold start does not pay for forms or charts.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

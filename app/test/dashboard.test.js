@@ -132,6 +132,13 @@ describe('the device form', () => {
     expect(currentRoute().name).toBe('Dashboard');
   });
 
+  test("the capacity's limit is given in the user's units", async () => {
+    await renderScreen('DeviceForm', { user: { units: 'imperial' } });
+    fill('Nominal capacity', '22047');
+    await tap('Add device');
+    expect(screen.getByText(/at most 22,046\.2 st\/h/)).toBeOnTheScreen();
+  });
+
   test('asks before typed text is lost', async () => {
     await renderScreen('DeviceForm');
     fill('Name', 'Stacker');

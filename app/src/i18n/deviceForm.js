@@ -9,6 +9,7 @@ export const deviceForm = {
   serialHint: '4 to 32 letters, digits and hyphens, such as CV-0001.',
   capacity: 'Nominal capacity',
   capacityHint: 'Under 5% of this, a moving belt counts as running empty.',
+  capacityRule: (most) => `Capacity must be above 0 and at most ${most}.`,
   place: 'Where it is (optional)',
   beltLine: 'Belt line',
   location: 'Location',

@@ -24,7 +24,7 @@ function Activity({ device: { beltState, measuredAt }, live }) {
 export function FlowGauge({ device, live }) {
   const { tones, colors } = useTheme();
   const units = useUnits();
-  const percent = Math.max(0, Math.round((100 * (device.flowTph ?? 0)) / device.capacityTph));
+  const percent = Math.max(0, Math.floor((100 * (device.flowTph ?? 0)) / device.capacityTph));
   const capacity = units.withUnit(device.capacityTph, 'flow').replace('.0 ', ' ');
   const tone = (live && BELT_LOOK[device.beltState]?.tone) || 'muted';
   const fill = {

@@ -1,4 +1,4 @@
-import { deviceInput } from '@conveyor-monitoring/rules/inputs/devices';
+import { deviceInput, MAX_CAPACITY_TPH } from '@conveyor-monitoring/rules/inputs/devices';
 import { decimal } from '@conveyor-monitoring/rules/inputs/fields';
 import { z } from 'zod';
 import { Card } from '../../components/Card';
@@ -13,6 +13,7 @@ import { toast } from '../../stores/overlays';
 import { DeviceActions } from './DeviceActions';
 
 const words = t.deviceForm;
+const isAllowed = (capacityTph) => deviceInput.shape.capacityTph.safeParse(capacityTph).success;
 
 /** Capacity is typed in the user's units. Left alone, it is not rounded by the trip there and back. */
 function useCapacity(device) {
@@ -23,7 +24,9 @@ function useCapacity(device) {
   return {
     unit: units.label('flow'),
     text: String(shown ?? ''),
-    schema: decimal('Capacity', z.number()).transform(toMetric).pipe(deviceInput.shape.capacityTph),
+    schema: decimal('Capacity', z.number())
+      .transform(toMetric)
+      .refine(isAllowed, words.capacityRule(units.withUnit(MAX_CAPACITY_TPH, 'flow'))),
   };
 }
 
