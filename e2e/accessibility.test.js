@@ -2,6 +2,7 @@ import { after, test } from 'node:test';
 import { ok } from '../server/test/support/world.js';
 import { CREW_TOURS } from './checks/crew-tours.js';
 import { DETAIL_TOURS } from './checks/detail-tours.js';
+import { REPORT_TOURS } from './checks/reports.js';
 import { startSite } from './support/site.js';
 
 const site = await startSite();
@@ -48,6 +49,7 @@ const TOURS = {
     },
   },
   ...CREW_TOURS,
+  ...REPORT_TOURS,
   ...DETAIL_TOURS,
 };
 

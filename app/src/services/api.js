@@ -82,8 +82,8 @@ async function call(method, path, options) {
 const bodyOf = ({ data }) => data;
 const writing =
   (method) =>
-  (path, data = {}) =>
-    call(method, path, { data }).then(bodyOf);
+  (path, data = {}, options = {}) =>
+    call(method, path, { ...options, data }).then(bodyOf);
 
 /** Each call resolves to the reply's body, or rejects with an `ApiFailure`. */
 export const api = {

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { FieldFrame } from '../../components/fields/FieldFrame';
+import { SearchField } from '../../components/fields/TextField';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { ListScreen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme';
+import { t } from '../../i18n';
+import { matcherFor } from '../../i18n/search';
+import { useReportForm } from './useReportForm';
+
+const detailOf = ({ serial, beltLine, retired }) =>
+  [serial, beltLine, retired && t.reports.retired].filter(Boolean).join(' · ');
+
+function DeviceChoice({ device, chosen, onPress }) {
+  return (
+    <Touchable role="checkbox" aria-checked={chosen} onPress={onPress} style={styles.choice}>
+      <Icon
+        name={chosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        tone={chosen ? 'primary' : 'muted'}
+        size={24}
+      />
+      <View style={styles.words}>
+        <Text variant="bodyLarge">{device.name}</Text>
+        <Text variant="bodySmall" tone="muted">
+          {detailOf(device)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Each tap changes the form at once. Select all and Select none act on what the search shows. */
+export function ReportDevicesScreen({ navigation }) {
+  const { devices, field, errorOf } = useReportForm();
+  const { value: chosenIds, onChange } = field('deviceIds');
+  const [search, setSearch] = useState('');
+  const all = devices.data?.items ?? [];
+  const matches = matcherFor(search);
+  const shown = all.filter((device) => matches(`${device.name} ${detailOf(device)}`));
+  const chosen = new Set(chosenIds);
+
+  function choose(some, wanted) {
+    const next = new Set(chosen);
+    some.forEach(({ id }) => (wanted ? next.add(id) : next.delete(id)));
+    onChange([...next]);
+  }
+
+  return (
+    <ListScreen
+      title={t.reports.chooseDevices}
+      subtitle={t.reports.chosenOf(chosen.size, all.length)}
+      query={devices}
+      items={shown}
+      header={
+        <View style={styles.header}>
+          <SearchField label={t.reports.search} value={search} onChange={setSearch} />
+          <Row wrap spread gap="xs">
+            <Button mode="text" label={t.reports.selectAll} onPress={() => choose(shown, true)} />
+            <Button mode="text" label={t.reports.selectNone} onPress={() => choose(shown, false)} />
+          </Row>
+        </View>
+      }
+      renderItem={({ item }) => (
+        <DeviceChoice
+          device={item}
+          chosen={chosen.has(item.id)}
+          onPress={() => choose([item], !chosen.has(item.id))}
+        />
+      )}
+      empty={{ icon: 'magnify', title: t.reports.noMatch, message: t.reports.noMatchHint }}
+      listProps={{ initialNumToRender: 15 }}
+      footer={
+        <FieldFrame error={chosen.size > 0 && errorOf('deviceIds')}>
+          <Button label={t.common.done} onPress={navigation.goBack} />
+        </FieldFrame>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.xs, marginBottom: -SPACE.sm },
+  // The margin takes up the list's own gap, so that there is no dead space between two rows.
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: TOUCH_SIZE + SPACE.sm,
+    margin: -SPACE.sm,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.field,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,9 @@
+import { MINUTE_MS } from '@conveyor-monitoring/rules/durations';
+
+/** A browser downloads the file. */
+export async function shareFile({ bytes, fileName, mimeType }) {
+  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  // Safari reads the address only once the user has agreed to the download.
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
+}
