@@ -6,7 +6,9 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { useStartUp } from './src/hooks/useStartUp';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { reportCrash, startCrashReports } from './src/services/crashReports';
 
+startCrashReports();
 SplashScreen.preventAutoHideAsync();
 
 export function App() {
@@ -16,7 +18,7 @@ export function App() {
       <SafeAreaProvider>
         <ThemeProvider>
           <StatusBar style="auto" />
-          <ErrorBoundary>
+          <ErrorBoundary onError={reportCrash}>
             <RootNavigator />
           </ErrorBoundary>
         </ThemeProvider>
