@@ -4,30 +4,36 @@ import { sumOf } from './figures.js';
 import { basisOf } from './wording.js';
 
 // A reader who converts to other units starts from `exactTonnes`, so as to round only once.
-const present = (figures) => ({
-  ...figures,
-  tonnes: plainNumber(figures.tonnes, 'mass'),
-  exactTonnes: figures.tonnes.toFixed(),
+const present = ({ tonnes, runMinutes, emptyMinutes, stopMinutes, noDataMinutes }) => ({
+  tonnes: plainNumber(tonnes, 'mass'),
+  exactTonnes: tonnes.toFixed(),
+  runMinutes,
+  emptyMinutes,
+  stopMinutes,
+  noDataMinutes,
 });
 
-const inner = (value) => JSON.stringify(value).slice(1, -1);
+// Rows are joined as text, since spreading three objects into each took most of a report's time.
+const members = (object) => JSON.stringify(object).slice(1, -1);
 
 /** One JSON object, yielded a device at a time. */
 export async function* jsonOf(report, sections) {
   const { type, grouping, from, to, plant, periods, nowMs } = report;
   const about = { basis: basisOf(report), timeZone: plant.timeZone, units: 'metric' };
-  yield `{${inner({ type, grouping, from, to, ...about, generatedAt: iso(nowMs) })},"rows":[`;
+  yield `{${members({ type, grouping, from, to, ...about, generatedAt: iso(nowMs) })},"rows":[`;
 
+  const labels = periods.map(({ label }) => members(label));
   const totals = [];
   const devices = [];
   for await (const { device, rows, total } of sections) {
     const names = { deviceId: device.id, deviceName: device.name };
-    const text = inner(
-      rows.map((figures, index) => ({ ...names, ...periods[index].label, ...present(figures) })),
-    );
+    const named = members(names);
+    const text = rows
+      .map((figures, index) => `{${named},${labels[index]},${members(present(figures))}}`)
+      .join();
     if (text) yield devices.length > 0 ? `,${text}` : text;
     totals.push(total);
     devices.push({ ...names, serial: device.serial, retired: device.retired, ...present(total) });
   }
-  yield `],${inner({ devices, totals: present(sumOf(totals)) })}}`;
+  yield `],${members({ devices, totals: present(sumOf(totals)) })}}`;
 }
