@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@conveyor-monitoring/rules/durations';
 import { withUnit } from '@conveyor-monitoring/rules/units';
 import { offsetMs, wallClock } from '@conveyor-monitoring/rules/zones';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describeEvent } from '../src/screens/detail/events/describeEvent';
 import { paceAgainstUsual } from '../src/screens/detail/pace';
 import { shortAmount } from '../src/screens/detail/shortAmount';

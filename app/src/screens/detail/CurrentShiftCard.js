@@ -12,7 +12,7 @@ import { usePlantTime } from '../../hooks/usePlantTime';
 import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { GapNote } from './insights/GapNote';
-import { useShiftInsight } from './insights/useShiftInsight';
+import { INSIGHT_POLL_MS, useShiftInsight } from './insights/useShiftInsight';
 import { paceAgainstUsual } from './pace';
 import { ShiftProgress } from './ShiftProgress';
 
@@ -35,7 +35,10 @@ export function CurrentShiftCard({ device, stale, onOpen }) {
   const { tones, colors } = useTheme();
   const { hours } = usePlantTime();
   const { id, currentShift: shift } = device;
-  const { data } = useServerData(`/devices/${id}/shift-pace`, { persist: true });
+  const { data } = useServerData(`/devices/${id}/shift-pace`, {
+    pollMs: INSIGHT_POLL_MS,
+    persist: true,
+  });
   const insight = useShiftInsight(id, shift, { persist: true }).data;
   // Around a change of shift, one reply can be about the old shift and the other about the new.
   const pace = data?.shiftId === shift.shiftId && data.shiftDate === shift.shiftDate ? data : null;

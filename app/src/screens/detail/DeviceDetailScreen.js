@@ -54,7 +54,14 @@ function DeviceDetail({ navigation, deviceId, trendPeriod }) {
       <View style={styles.cards} onLayout={measureAboveTrends}>
         <DeviceNotice device={latest} stale={stale} />
         <NowCard device={latest} stale={stale} />
-        {!latest.retired && <CurrentShiftCard device={latest} stale={stale} onOpen={openShift} />}
+        {!latest.retired && (
+          <CurrentShiftCard
+            key={latest.currentShift.startsAt}
+            device={latest}
+            stale={stale}
+            onOpen={openShift}
+          />
+        )}
         <DeviceCommands device={latest} />
       </View>
       <TrendsCard

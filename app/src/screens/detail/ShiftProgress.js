@@ -30,7 +30,9 @@ export function ShiftProgress({ pace, timeline, stale }) {
             {counting ? t.detail.gone(formatMinutes(pace.elapsedMinutes)) : time(pace.startsAt)}
           </Note>
           <Note>
-            {counting ? t.detail.left(formatMinutes(pace.remainingMinutes)) : time(pace.endsAt)}
+            {counting
+              ? t.detail.left(formatMinutes(pace.remainingMinutes))
+              : time(pace.endsAt).replace('00:00', '24:00')}
           </Note>
         </Row>
       </View>

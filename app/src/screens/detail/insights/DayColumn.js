@@ -5,6 +5,7 @@ import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { useShiftColour } from '../../../hooks/useShiftColour';
 import { useUnits } from '../../../hooks/useUnits';
+import { t } from '../../../i18n';
 import { formatDate } from '../../../i18n/time';
 import { shortAmount } from '../shortAmount';
 
@@ -27,9 +28,9 @@ export function DayColumn({ day, mostTonnes, chosen, isToday, onPress }) {
       onPress={onPress}
       style={[styles.column, chosen && frame]}
     >
-      <View style={styles.plot}>
+      <View style={[styles.plot, mostTonnes > 0 && styles.tall]}>
         <Small tone={chosen ? undefined : 'muted'}>
-          {shortAmount(units.toDisplay(day.tonnes, 'mass'))}
+          {day.measured ? shortAmount(units.toDisplay(day.tonnes, 'mass')) : t.common.noValue}
         </Small>
         <View style={[styles.stack, day.tonnes === 0 && { backgroundColor: colors.outline }]}>
           {day.periods
@@ -63,13 +64,13 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   plot: {
-    minHeight: TALLEST + SPACE.lg,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 2,
     marginBottom: SPACE.xs,
   },
+  tall: { minHeight: TALLEST + SPACE.lg },
   stack: {
     flexDirection: 'column-reverse',
     gap: 1,

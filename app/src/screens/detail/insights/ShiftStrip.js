@@ -2,55 +2,20 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { ShiftDot } from '../../../components/ShiftDot';
 import { Loaded } from '../../../components/States';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { RADIUS, SPACE } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { usePlantTime } from '../../../hooks/usePlantTime';
 import { useServerData } from '../../../hooks/useServerData';
 import { useUnits } from '../../../hooks/useUnits';
 import { t } from '../../../i18n';
-import { formatMinutes } from '../../../i18n/time';
 import { KeyRow } from '../KeyRow';
 import { DayColumn } from './DayColumn';
+import { PeriodRow } from './PeriodRow';
 import { INSIGHT_POLL_MS } from './useShiftInsight';
 import { daysOf, STRIP_DAYS } from './week';
-
-function PeriodRow({ period, onPress }) {
-  const { hours } = usePlantTime();
-  const units = useUnits();
-  const { shiftId, inProgress, runMinutes, stopMinutes } = period;
-  const stops =
-    stopMinutes > 0 ? t.detail.lost.stopped(formatMinutes(stopMinutes)) : t.detail.noStops;
-  const timing = inProgress ? t.insights.inProgress : shiftId && hours(period);
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <ShiftDot colour={period.colour} />
-      <View style={styles.words}>
-        <Row spread>
-          <Text variant="titleSmall" numberOfLines={1} style={styles.words}>
-            {period.shiftName}
-          </Text>
-          <Text variant="titleSmall" numeric>
-            {units.withUnit(period.tonnes, 'mass')}
-          </Text>
-        </Row>
-        <Row spread>
-          <Text variant="bodySmall" tone={inProgress ? 'primary' : 'muted'}>
-            {timing}
-          </Text>
-          <Text variant="bodySmall" tone="muted">
-            {runMinutes + stopMinutes > 0 ? stops : t.insights.noData}
-          </Text>
-        </Row>
-      </View>
-      <Icon name="chevron-right" />
-    </Touchable>
-  );
-}
 
 function Key({ periods }) {
   const shifts = new Map(periods.map((period) => [period.shiftName + period.colour, period]));
@@ -125,16 +90,6 @@ const styles = StyleSheet.create({
   basis: { marginTop: -SPACE.sm + 2 },
   week: { gap: SPACE.sm },
   days: { gap: 0, alignItems: 'stretch', marginHorizontal: -SPACE.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    marginHorizontal: -SPACE.sm,
-    padding: SPACE.sm,
-    paddingRight: 0,
-    borderRadius: RADIUS.field,
-  },
   key: { justifyContent: 'center', marginVertical: SPACE.xs },
   keyed: { flexShrink: 1 },
-  words: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { BELT_LOOK } from '../../../constants/states';
 
 /** In the order of drawing, so that a short stop is never hidden by its neighbours. */
-const LAYERS = ['producing', 'noData', 'empty', 'stopped'];
+const LAYERS = ['noData', 'producing', 'empty', 'stopped'];
 const UNITS = 1000;
 const THINNEST = 5;
 

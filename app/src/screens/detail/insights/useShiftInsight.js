@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@conveyor-monitoring/rules/durations';
 import { useServerData } from '../../../hooks/useServerData';
 
-// The timeline gains a minute at a time.
+// A shift's figures gain a minute at a time.
 export const INSIGHT_POLL_MS = 20 * SECOND_MS;
 
 export const useShiftInsight = (deviceId, { shiftDate, shiftId }, options) =>

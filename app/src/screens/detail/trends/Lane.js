@@ -40,7 +40,7 @@ export function Lane({ plot, lane, ticks, bands, colour }) {
               width={width}
               height={yOf(scale.bottom) - yOf(scale.top)}
               fill={fill}
-              opacity={0.05}
+              fillOpacity={0.05}
             />
           ))}
           <Path d={grid} stroke={colors.outline} strokeWidth={0.5} />

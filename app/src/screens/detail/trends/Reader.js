@@ -18,6 +18,8 @@ const STEPS_ACROSS = 48;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const DIRECTIONS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
 
+const cursorOn = ({ startMs }, { spanMs }) => ({ atMs: startMs, spanMs });
+
 function Cursor({ column, plot, lanes, colour }) {
   const { colors } = useTheme();
   const dot = { backgroundColor: colour, borderColor: colors.surfaceVariant };
@@ -45,16 +47,18 @@ function Cursor({ column, plot, lanes, colour }) {
  * or a keyboard it is a slider that steps through time and speaks the values.
  */
 export function Reader({ plot, lanes, colour, children }) {
-  const [atMs, setAtMs] = useState(null);
+  const [cursor, setCursor] = useState(null);
   const plantTime = usePlantTime();
   const units = useUnits();
   const { columns } = plot;
+  // A cursor follows a live range as it moves on, and means nothing in another range.
+  const atMs = cursor?.spanMs === plot.spanMs ? cursor.atMs : null;
   const inRange = atMs !== null && atMs >= columns[0].startMs && atMs < plot.toMs;
   const index = inRange ? plot.indexAt(atMs) : columns.length - 1;
   const reading = readingOf(columns[index], plot, { ...plantTime, ...units });
 
   const gesture = useMemo(() => {
-    const readAt = ({ x }) => setAtMs(columnNear(plot, x).startMs);
+    const readAt = ({ x }) => setCursor(cursorOn(columnNear(plot, x), plot));
     const drag = Gesture.Pan().activeOffsetX(SIDEWAYS).failOffsetY(UP_OR_DOWN);
     return Gesture.Race(
       drag.runOnJS(true).withTestId('trend-drag').onStart(readAt).onUpdate(readAt),
@@ -65,12 +69,12 @@ export function Reader({ plot, lanes, colour, children }) {
   function step(name) {
     if (!DIRECTIONS[name]) return;
     const next = index + DIRECTIONS[name] * Math.ceil(columns.length / STEPS_ACROSS);
-    setAtMs(columns[Math.max(0, Math.min(columns.length - 1, next))].startMs);
+    setCursor(cursorOn(columns[Math.max(0, Math.min(columns.length - 1, next))], plot));
   }
 
   return (
     <>
-      <Readout plot={plot} reading={inRange ? reading : null} onClear={() => setAtMs(null)} />
+      <Readout plot={plot} reading={inRange ? reading : null} onClear={() => setCursor(null)} />
       <View>
         {children}
         {inRange && <Cursor column={columns[index]} {...{ plot, lanes, colour }} />}

@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { RADIUS, SPACE } from '../../../constants/theme';
+import { FONT, RADIUS, SPACE } from '../../../constants/theme';
 import { usePlantTime } from '../../../hooks/usePlantTime';
 import { t } from '../../../i18n';
 import { formatMinutes } from '../../../i18n/time';
@@ -53,9 +53,12 @@ export function Readout({ plot, reading, onClear }) {
       </Row>
       <Row gap="xs" style={styles.values}>
         {measures.length === 0 && <Line tone="muted">{t.trends.noData}</Line>}
-        {measures.map(({ name, average, peak }) => (
+        {measures.map(({ name, average, unit, peak }) => (
           <View key={name} style={styles.value}>
-            <Line variant="titleSmall">{average}</Line>
+            <Line variant="titleSmall">
+              {average}
+              <Text variant="labelSmall" tone="muted" style={styles.unit}>{` ${unit}`}</Text>
+            </Line>
             <Line variant="bodySmall" tone="muted">
               {peak}
             </Line>
@@ -71,5 +74,6 @@ const styles = StyleSheet.create({
   reading: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.field },
   grow: { flex: 1 },
   values: { minHeight: 36 },
-  value: { flexGrow: 1, minWidth: '31%' },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: '29%' },
+  unit: { fontFamily: FONT.regular, lineHeight: undefined },
 });

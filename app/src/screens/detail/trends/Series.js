@@ -37,14 +37,16 @@ export function Series({ plot, lane, colour }) {
   const band = (run) => run.map(({ x, low, peak }) => ({ x, y: shown(peak), y0: shown(low) }));
   const lone = placed.filter((_, index) => plot.runs[index].length === 1);
   const stroke = (strokeWidth) => ({
-    data: { stroke: colour, strokeWidth, strokeLinecap: 'round', strokeLinejoin: 'round' },
+    data: { stroke: colour, strokeWidth, strokeLinecap: 'round', strokeLinejoin: 'bevel' },
   });
+  // The edge keeps a peak in sight that is one column wide.
   const tint = {
     fill: colour,
+    fillOpacity: 0.25,
     stroke: colour,
+    strokeOpacity: 0.3,
     strokeWidth: 1,
-    strokeLinejoin: 'round',
-    opacity: 0.25,
+    strokeLinejoin: 'bevel',
   };
 
   return (

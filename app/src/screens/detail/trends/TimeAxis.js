@@ -12,7 +12,7 @@ const NAMED_FROM_WIDTH = 36;
 /** Plant time under the lanes, and beneath it the shifts by name. */
 export function TimeAxis({ plot, ticks, bands }) {
   const { time, date } = usePlantTime();
-  const datePattern = plot.toMs - plot.fromMs > 8 * DAY_MS ? 'd MMM' : 'EEE d';
+  const datePattern = plot.spanMs > 8 * DAY_MS ? 'd MMM' : 'EEE d';
   return (
     <View aria-hidden>
       <View style={styles.times}>

@@ -32,8 +32,7 @@ export const TrendChart = memo(function TrendChart(props) {
 
   return (
     <View>
-      {/* A cursor placed in one range means nothing in another. */}
-      <Reader key={plot.toMs - plot.fromMs} plot={plot} lanes={lanes} colour={colour}>
+      <Reader plot={plot} lanes={lanes} colour={colour}>
         {lanes.map((lane) => (
           <Lane key={lane.quantity} {...{ plot, lane, ticks, bands, colour }} />
         ))}

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { Card } from '../../../components/Card';
 import { EmptyState, Loaded } from '../../../components/States';
 import { Tag } from '../../../components/Tag';
@@ -16,6 +16,7 @@ import { TrendChart } from './TrendChart';
 /** A new `period` takes the chart over, until another range is picked. */
 export const TrendsCard = memo(function TrendsCard({ deviceId, online, period, ...limits }) {
   const [picked, setPicked] = useState({ range: FIRST_RANGE, after: undefined });
+  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const showsPeriod = Boolean(period) && picked.after !== period;
   const range = showsPeriod ? { from: period.startsAt, to: period.endsAt } : picked.range;
@@ -28,8 +29,10 @@ export const TrendsCard = memo(function TrendsCard({ deviceId, online, period, .
   const { data, loading, stale } = query;
   const old = useIsOld(query, pollMsOf(range));
 
+  // The platform's spinner, since Paper's is animated by the thread that is about to draw the chart.
   let aside = null;
-  if (loading && data) aside = <ActivityIndicator aria-label={t.common.loading} size={18} />;
+  if (loading && data)
+    aside = <ActivityIndicator aria-label={t.common.loading} color={colors.primary} />;
   else if (showsPeriod) aside = <Tag tone="primary" label={period.label} />;
   else if (data && range.last && online && !old) {
     aside = <Tag tone="good" icon="access-point" label={t.trends.live} />;

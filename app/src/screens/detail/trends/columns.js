@@ -9,7 +9,7 @@ export const MEASURES = [
 ];
 
 const BUCKET_MINUTES = { '1m': 1, '15m': 15, '1h': 60 };
-const COLUMN_MINUTES = [1, 2, 3, 5, 10, 15, 30, 60, 120, 180, 360, 720, 1440];
+const COLUMN_MINUTES = [1, 2, 3, 5, 10, 15, 30, 60, 120, 360, 720, 1440];
 
 function columnMsFor(spanMs, bucket, width) {
   const fits = (minutes) =>
@@ -32,7 +32,8 @@ function joined(points, { average, peak }) {
  */
 export function columnsOf({ from, to, bucket, points, alarms }, { width, offsetAt }) {
   const [fromMs, toMs] = [from, to].map(Date.parse);
-  const columnMs = columnMsFor(toMs - fromMs, bucket, width);
+  const spanMs = toMs - fromMs;
+  const columnMs = columnMsFor(spanMs, bucket, width);
   const originMs = fromMs - ((fromMs + offsetAt(fromMs)) % columnMs);
   const count = Math.ceil((toMs - originMs) / columnMs);
   const indexAt = (ms) => Math.max(0, Math.min(count - 1, Math.floor((ms - originMs) / columnMs)));
@@ -56,9 +57,9 @@ export function columnsOf({ from, to, bucket, points, alarms }, { width, offsetA
     coveredUntilMs = Date.parse(column.points.at(-1).ts) + BUCKET_MINUTES[bucket] * MINUTE_MS;
   }
 
-  const xOf = (ms) => (width * (ms - fromMs)) / (toMs - fromMs);
-  const indexAtX = (x) => indexAt(fromMs + (x / width) * (toMs - fromMs));
-  return { fromMs, toMs, width, columnMs, columns, runs, indexAt, indexAtX, xOf };
+  const xOf = (ms) => (width * (ms - fromMs)) / spanMs;
+  const indexAtX = (x) => indexAt(fromMs + (x / width) * spanMs);
+  return { fromMs, toMs, spanMs, width, columnMs, columns, runs, indexAt, indexAtX, xOf };
 }
 
 const ALARM_PULL = 5;
