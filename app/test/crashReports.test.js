@@ -49,7 +49,8 @@ async function sent() {
   return envelopes.map((envelope) => JSON.parse(envelope.split('\n')[2]));
 }
 
-const messagesSent = async () => (await sent()).map(({ message }) => message);
+// The SDK wraps a message in an object for Android.
+const messagesSent = async () => (await sent()).map(({ message }) => message.message ?? message);
 const attempt = (call) => call.catch(() => {});
 
 test('without a DSN the SDK is never loaded', async () => {

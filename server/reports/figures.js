@@ -3,10 +3,11 @@ import { setImmediate } from 'node:timers/promises';
 import Big from 'big.js';
 import { totalsOf } from '../production/totals.js';
 
-// The embedded database has one connection, and ingest waits behind whatever has been asked of it.
-// So reads are small, and only enough are asked ahead to keep it busy while rows are written out.
-const DEVICES_PER_READ = 4;
-const READS_AT_ONCE = 3;
+// The embedded database has one connection, and each statement of ingest waits behind all the reads
+// already asked for. So a long report asks for little at a time. A short one is over too soon to
+// matter, and asks for everything at once, which a PostgreSQL server answers in parallel.
+const SHORT = { mostDevices: 12, devicesPerRead: 4, readsAtOnce: 3 };
+const LONG = { devicesPerRead: 2, readsAtOnce: 1 };
 
 /** The exact sum of figures as `totalsOf` gives them. */
 export function sumOf(list) {
@@ -20,17 +21,18 @@ export function sumOf(list) {
   };
 }
 
-function* inGroups(devices) {
-  for (let first = 0; first < devices.length; first += DEVICES_PER_READ) {
-    yield devices.slice(first, first + DEVICES_PER_READ);
+function* inGroups(devices, size) {
+  for (let first = 0; first < devices.length; first += size) {
+    yield devices.slice(first, first + size);
   }
 }
 
 /** Yields `{ device, rows, total }` for each device, where `rows` has the figures of each period. */
 export async function* sectionsOf(db, { devices, periods, nowMs }) {
+  const { devicesPerRead, readsAtOnce } = devices.length <= SHORT.mostDevices ? SHORT : LONG;
   const read = async (some) => ({ some, figures: await totalsOf(db, some, periods, nowMs) });
-  const reads = Readable.from(inGroups(devices)).map(read, {
-    concurrency: READS_AT_ONCE,
+  const reads = Readable.from(inGroups(devices, devicesPerRead)).map(read, {
+    concurrency: readsAtOnce,
     highWaterMark: 0,
   });
   for await (const { some, figures } of reads) {
