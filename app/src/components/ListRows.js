@@ -35,6 +35,15 @@ export function LinkRow({ onPress, disabled, aside, ...words }) {
   );
 }
 
+/** One of several things that can be chosen. */
+export function CheckRow({ checked, onPress, ...words }) {
+  return (
+    <Touchable role="checkbox" aria-checked={checked} onPress={onPress} style={styles.row}>
+      <Words {...words} icon={checked ? 'checkbox-marked' : 'checkbox-blank-outline'} />
+    </Touchable>
+  );
+}
+
 export const SwitchRow = bindable(function SwitchRow({ value, onChange, disabled, ...words }) {
   const { colors } = useTheme();
   return (

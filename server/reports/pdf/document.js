@@ -10,8 +10,9 @@ const MARGIN = 36;
 const FACT_INDENT = 64;
 const UNITS = { metric: 'Metric tonnes (t)', imperial: 'Short tons (st)' };
 
-const fontFile = (weight) =>
-  createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
+const require = createRequire(import.meta.url);
+const PLAIN = require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+const BOLD = require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
 
 function factsOf(report) {
   const { from, to, plant, units, nowMs, periods, devices } = report;
@@ -69,7 +70,7 @@ export async function* pdfOf(report, sections) {
       CreationDate: new Date(report.nowMs),
     },
   });
-  doc.registerFont('plain', fontFile('400Regular')).registerFont('bold', fontFile('600SemiBold'));
+  doc.registerFont('plain', PLAIN).registerFont('bold', BOLD);
   const faces = {
     plain: typeface(doc, 'plain', 8),
     bold: typeface(doc, 'bold', 8),

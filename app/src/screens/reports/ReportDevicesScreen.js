@@ -3,36 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { FieldFrame } from '../../components/fields/FieldFrame';
 import { SearchField } from '../../components/fields/TextField';
-import { Icon } from '../../components/Icon';
+import { CheckRow } from '../../components/ListRows';
 import { Row } from '../../components/Row';
 import { ListScreen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { t } from '../../i18n';
 import { matcherFor } from '../../i18n/search';
 import { useReportForm } from './useReportForm';
 
 const detailOf = ({ serial, beltLine, retired }) =>
   [serial, beltLine, retired && t.reports.retired].filter(Boolean).join(' · ');
-
-function DeviceChoice({ device, chosen, onPress }) {
-  return (
-    <Touchable role="checkbox" aria-checked={chosen} onPress={onPress} style={styles.choice}>
-      <Icon
-        name={chosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        tone={chosen ? 'primary' : 'muted'}
-        size={24}
-      />
-      <View style={styles.words}>
-        <Text variant="bodyLarge">{device.name}</Text>
-        <Text variant="bodySmall" tone="muted">
-          {detailOf(device)}
-        </Text>
-      </View>
-    </Touchable>
-  );
-}
 
 /** Each tap changes the form at once. Select all and Select none act on what the search shows. */
 export function ReportDevicesScreen({ navigation }) {
@@ -66,9 +46,10 @@ export function ReportDevicesScreen({ navigation }) {
         </View>
       }
       renderItem={({ item }) => (
-        <DeviceChoice
-          device={item}
-          chosen={chosen.has(item.id)}
+        <CheckRow
+          label={item.name}
+          hint={detailOf(item)}
+          checked={chosen.has(item.id)}
           onPress={() => choose([item], !chosen.has(item.id))}
         />
       )}
@@ -85,15 +66,4 @@ export function ReportDevicesScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.xs, marginBottom: -SPACE.sm },
-  // The margin takes up the list's own gap, so that there is no dead space between two rows.
-  choice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    minHeight: TOUCH_SIZE + SPACE.sm,
-    margin: -SPACE.sm,
-    padding: SPACE.sm,
-    borderRadius: RADIUS.field,
-  },
-  words: { flex: 1 },
 });
