@@ -15,7 +15,10 @@ export function useServer() {
   });
   after(() => {
     clearInterval(server.ticking);
-    return server.world.close();
+    const closed = server.world.close();
+    // After an aborted request, fetch opens a spare connection that would hold the server a minute.
+    server.world.app.server.close().closeAllConnections();
+    return closed;
   });
   return server;
 }
