@@ -1,7 +1,7 @@
 import { SECOND_MS } from './durations.js';
 
 export const STATUSES = ['online', 'disconnected', 'offline'];
-export const ONLINE_FOR_MS = 60 * SECOND_MS;
+const ONLINE_FOR_MS = 60 * SECOND_MS;
 export const OFFLINE_AFTER_MS = 300 * SECOND_MS;
 
 /** `lastSeenMs` is null for a device that has never reported. */

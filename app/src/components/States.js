@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function LoadingState() {
+function LoadingState() {
   const { colors } = useTheme();
   return (
     <View style={styles.state}>

@@ -15,7 +15,7 @@ export const pointOf = (ms, changes) => ({
 });
 
 /** The last `hours`, with readings in the last ten minutes and one more, alone, half an hour ago. */
-export const trendOf = (hours) => ({
+const trendOf = (hours) => ({
   bucket: '1m',
   from: ago(hours * HOUR_MS),
   to: NOW,

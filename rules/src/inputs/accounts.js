@@ -4,19 +4,19 @@ import { UNIT_SYSTEMS } from '../units.js';
 import { isTimeZone } from '../zones.js';
 import { text } from './fields.js';
 
-export const email = z
+const email = z
   .string('Email is required.')
   .trim()
   .toLowerCase()
   .max(254, 'Email can have at most 254 characters.')
   .pipe(z.email({ pattern: z.regexes.html5Email, error: 'Enter an email like name@example.com.' }));
 
-export const newPassword = z
+const newPassword = z
   .string('Password is required.')
   .min(8, 'A password needs at least 8 characters.')
   .max(128, 'A password can have at most 128 characters.');
 
-export const displayName = text('Name', { max: 60 });
+const displayName = text('Name', { max: 60 });
 
 const knownPassword = z
   .string('Password is required.')

@@ -2,7 +2,7 @@
 export const READOUT_HEIGHT = 64;
 export const LANE_TITLE_HEIGHT = 38;
 export const LANE_HEIGHTS = { flow: 112, speed: 64, load: 64 };
-export const LANES_HEIGHT = Object.values(LANE_HEIGHTS).reduce(
+const LANES_HEIGHT = Object.values(LANE_HEIGHTS).reduce(
   (sum, height) => sum + LANE_TITLE_HEIGHT + height,
   0,
 );
