@@ -9,7 +9,7 @@ const withoutPush = (config) =>
     return entitlements;
   });
 
-module.exports = {
+module.exports = withoutPush({
   name: 'Conveyor Monitoring',
   slug: 'conveyor-monitoring',
   version: require('./package.json').version,
@@ -42,7 +42,6 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    withoutPush,
     [
       'expo-splash-screen',
       {
@@ -56,4 +55,4 @@ module.exports = {
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
   ],
   extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
-};
+});
