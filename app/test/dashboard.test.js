@@ -67,15 +67,25 @@ describe('the Dashboard', () => {
     expect(card('Crusher feed')).toHaveTextContent(/815\.0 t\/h.*Producing/);
   });
 
-  test('a cold start with no network shows what was saved, and its date', async () => {
+  async function startNextDay(answer) {
     show([rowOf()]);
     (await renderApp()).unmount();
     useCache.setState(useCache.getInitialState());
     jest.setSystemTime(Date.parse('2027-01-07T06:00:00Z'));
-    stubApi({ 'GET /dashboard': unreachable });
+    stubApi({ 'GET /dashboard': answer });
     render(<App />);
     await pass();
     await pass();
+  }
+
+  test('saved values do not look live while the first reply is awaited', async () => {
+    await startNextDay(silence);
+    expect(card('Crusher feed')).toHaveTextContent(/720\.0 t\/h.*Read 20 h 30 min ago/);
+    expect(card('Crusher feed')).not.toHaveTextContent(/Producing/);
+  });
+
+  test('a cold start with no network shows what was saved, and its date', async () => {
+    await startNextDay(unreachable);
     expect(screen.getByText('Last updated 6 Jan, 10:30')).toBeOnTheScreen();
     expect(card('Crusher feed')).toHaveTextContent(/720\.0 t\/h.*Read 20 h 30 min ago/);
     expect(screen.queryByText('Early')).toBeNull();

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { POLL_MS } from '../constants/timing';
+import { POLL_MS, REQUEST_TIMEOUT_MS } from '../constants/timing';
 import { api } from '../services/api';
 import { cached, remember, restore, useCache } from '../stores/cache';
 import { nextOrder, useConnection, useOffline } from '../stores/connection';
@@ -54,6 +54,9 @@ function startPolling(key, { pollMs, persist, load }, onSettled) {
  * - `persist`: keep the reply for a cold start without a network
  * - `keepPrevious`: go on showing the old data while new `params` load
  * - `load`: for a value that takes several requests; must not change between renders
+ *
+ * Data is `stale` when it cannot be refreshed. It is also `old`, and must not look live, while a
+ * reply from long ago stands in for the first.
  */
 export function useServerData(path, options = {}) {
   const { params, pollMs = POLL_MS, persist = false, keepPrevious, load = loadOnce } = options;
@@ -80,6 +83,9 @@ export function useServerData(path, options = {}) {
   if (keepPrevious && entry && entry !== last) setLast(entry);
   const failure = failed?.key === key ? failed.failure : null;
   const shown = entry ?? (key && !failure ? last : null);
+  const stale = Boolean(shown) && (offline || Boolean(failure));
+  // No tick is needed: while it polls, a reply or a failure comes before this much time has passed.
+  const overdue = pollMs > 0 && serverNowMs() - shown?.updatedAtMs > pollMs + REQUEST_TIMEOUT_MS;
 
   return {
     key,
@@ -87,7 +93,8 @@ export function useServerData(path, options = {}) {
     updatedAtMs: shown?.updatedAtMs,
     failure,
     loading: Boolean(key) && !entry && !failure,
-    stale: Boolean(shown) && (offline || Boolean(failure)),
+    stale,
+    old: stale || overdue,
     refresh: useCallback(async () => polling.current?.fetchNow(), []),
   };
 }

@@ -76,7 +76,7 @@ export function CommandRequestScreen({ navigation, route }) {
           <CommandFields form={form} type={type} currentLimitMps={speedAlarmLimit} />
           {!blocked && <WhatHappensNext state={state} />}
           <Card>
-            <BeltNow belt={device} type={type} stale={query.stale} />
+            <BeltNow belt={device} type={type} stale={query.old} />
           </Card>
         </>
       )}

@@ -35,7 +35,7 @@ function nothingShown({ devices, status, search, add, showAll }) {
 export function DashboardScreen({ navigation }) {
   // Deferred, so that React draws a poll of many cards in slices and a scroll never waits for it.
   const query = useDeferredValue(useServerData('/dashboard', { persist: true }));
-  const { data, stale } = query;
+  const { data, stale, old } = query;
   const devices = data?.devices;
   const plantName = useSession(({ plant }) => plant?.name);
   const [status, setStatus] = useState('all');
@@ -55,8 +55,8 @@ export function DashboardScreen({ navigation }) {
     [navigation],
   );
   const renderItem = useCallback(
-    ({ item }) => <DeviceCard device={item} stale={stale} onOpen={open} />,
-    [stale, open],
+    ({ item }) => <DeviceCard device={item} stale={old} onOpen={open} />,
+    [old, open],
   );
 
   const add = useCan('devices.manage') && {
@@ -84,7 +84,7 @@ export function DashboardScreen({ navigation }) {
         </Card>
       )}
       {devices.length > 0 && (
-        <StatusFilter counts={data.counts} value={status} onChange={setStatus} stale={stale} />
+        <StatusFilter counts={data.counts} value={status} onChange={setStatus} stale={old} />
       )}
       {(devices.length >= SEARCH_FROM_ITEMS || search !== '') && (
         <SearchField label={t.dashboard.search} value={search} onChange={setSearch} />

@@ -12,7 +12,7 @@ import { FlowGauge } from './FlowGauge';
 
 const { measure } = t.common;
 
-/** One belt. `stale` means that the phone has lost the server, so that nothing here is live. */
+/** One belt. `stale` means that the phone has no fresh reply, so that nothing here is live. */
 export const DeviceCard = memo(function DeviceCard({ device, stale, onOpen }) {
   const { colors } = useTheme();
   const live = device.status === 'online' && !stale;

@@ -14,13 +14,12 @@ import { useEventList } from './events/useEventList';
 import { ShiftStrip } from './insights/ShiftStrip';
 import { NowCard } from './NowCard';
 import { TrendsCard } from './trends/TrendsCard';
-import { useIsOld } from './useIsOld';
 
 /** The cards are the header of the events' list, so that the screen is one virtualised scroll. */
 function DeviceDetail({ navigation, deviceId, trendPeriod }) {
   const query = useServerData(`/devices/${deviceId}/latest`, { persist: true });
   const latest = query.data;
-  const stale = useIsOld(query);
+  const stale = query.old;
   const events = useEventList(latest?.id);
   const canManage = useCan('devices.manage');
   const list = useRef(null);

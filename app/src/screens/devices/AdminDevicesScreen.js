@@ -71,7 +71,7 @@ export function AdminDevicesScreen({ navigation }) {
       }
       items={shown}
       renderItem={({ item }) => (
-        <AdminDeviceCard device={item} stale={query.stale} onPress={() => open(item)} />
+        <AdminDeviceCard device={item} stale={query.old} onPress={() => open(item)} />
       )}
       empty={
         search

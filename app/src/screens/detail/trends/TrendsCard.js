@@ -7,7 +7,6 @@ import { Tag } from '../../../components/Tag';
 import { SPACE } from '../../../constants/theme';
 import { useServerData } from '../../../hooks/useServerData';
 import { t } from '../../../i18n';
-import { useIsOld } from '../useIsOld';
 import { CHART_HEIGHT } from './layout';
 import { RangePicker } from './RangePicker';
 import { FIRST_RANGE, pollMsOf } from './ranges';
@@ -27,7 +26,7 @@ export const TrendsCard = memo(function TrendsCard({ deviceId, online, period, .
     persist: range.last === FIRST_RANGE.last,
   });
   const { data, loading, stale } = query;
-  const old = useIsOld(query, pollMsOf(range));
+  const { old } = query;
 
   // The platform's spinner, since Paper's is animated by the thread that is about to draw the chart.
   let aside = null;
