@@ -60,6 +60,11 @@ export async function addDevice(t, site) {
   const headers = { authorization, 'content-type': 'application/json' };
   const reply = await fetch(url, { method: 'POST', headers, body });
   assert.equal((await reply.json()).accepted, 1, 'The ready-made command works as it stands');
+
+  const fromScale = JSON.stringify({ ...JSON.parse(body), totalizerT: 812.4 });
+  await fetch(url, { method: 'POST', headers, body: fromScale });
+  const [{ todayT }] = ok(await plant.admin.get('/dashboard')).devices;
+  assert.equal(todayT, '0.00', "The real scale's first total is not booked as tonnes");
 }
 
 export async function postSample(t, site) {

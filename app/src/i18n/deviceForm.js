@@ -19,7 +19,6 @@ export const deviceForm = {
   shownOnce: 'This secret is shown only once',
   shownOnceHint: 'Copy it into the device’s gateway now. If it is lost, an admin can replace it.',
   tryIt: 'Send a test sample',
-  tryItHint:
-    'Run this in a terminal. It is stored like any sample, so for a scale that is already counting, put its total in totalizerT.',
+  tryItHint: 'Run this in a terminal. The card turns green, and no tonnes are booked.',
   command: 'Command',
 };

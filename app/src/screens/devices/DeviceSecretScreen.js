@@ -13,13 +13,16 @@ import { serverUrl } from '../../services/serverAddress';
 const words = t.deviceForm;
 const TEST_SPEED_MPS = 2.5;
 const TEST_SHARE_OF_CAPACITY = 0.6;
+// After a low one, the real scale's first reading would be booked as tonnes. A fall books nothing.
+const ABOVE_ANY_SCALE_T = 999_999_999;
 
-/** A sample of a belt that is producing. It repeats the last total, so that it books no tonnes. */
+/** A sample of a belt that is producing. It repeats the last total, if any, and books no tonnes. */
 function testCommand({ capacityTph, totalizerT }, secret) {
   const speedMps = TEST_SPEED_MPS;
   const flowTph = Number((capacityTph * TEST_SHARE_OF_CAPACITY).toFixed(1));
   const loadKgPerM = Number((flowTph / flowOf({ loadKgPerM: 1, speedMps })).toFixed(1));
-  const sample = { flowTph, speedMps, loadKgPerM, totalizerT: totalizerT ?? 0, linkOk: true };
+  const total = totalizerT ?? ABOVE_ANY_SCALE_T;
+  const sample = { flowTph, speedMps, loadKgPerM, totalizerT: total, linkOk: true };
   return [
     `curl ${serverUrl()}/ingest/samples`,
     `-H 'Authorization: Bearer ${secret}'`,
