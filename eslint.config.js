@@ -22,7 +22,8 @@ export default defineConfig([
       eqeqeq: ['error', 'smart'],
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's own shortcut (SCC) walks the whole graph again for every file.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
     },
   },
   { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
