@@ -62,7 +62,12 @@ export async function buildServer({ db, clock, mailer, settings }) {
   for (const feature of deviceFeatures) await app.register(feature);
   await app.register(async (forPeople) => {
     await limitRequests(forPeople);
-    await forPeople.register(compress, { encodings: ['gzip'], globalDecompression: false });
+    await forPeople.register(compress, {
+      encodings: ['gzip'],
+      // Higher levels take twice the time to save a little more.
+      zlibOptions: { level: 3 },
+      globalDecompression: false,
+    });
     for (const feature of userFeatures) await forPeople.register(feature);
     if (settings.webDir) await forPeople.register(webApp, { webDir: settings.webDir });
   });

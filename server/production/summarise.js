@@ -3,7 +3,7 @@ import { columnOf, FIGURES, recordOf, SPANS } from './rollup.js';
 
 /** For each span, the ranges of its rollups that make up the slots, using the longest that fit. */
 function cover(edges) {
-  const ranges = SPANS.map(() => ({ froms: [], tos: [] }));
+  const ranges = SPANS.map((span) => ({ span, froms: [], tos: [] }));
   function take(from, to, level) {
     if (from >= to) return;
     const span = SPANS[level];
@@ -18,7 +18,7 @@ function cover(edges) {
     take(last, to, level + 1);
   }
   edges.slice(1).forEach((edge, index) => take(edges[index], edge, 0));
-  return ranges;
+  return ranges.filter(({ froms }) => froms.length > 0);
 }
 
 /**
@@ -26,7 +26,7 @@ function cover(edges) {
  * `{ key, slot, ...figures }` for each device and slot that has data.
  */
 export async function summarise(db, deviceKeys, edges, figures) {
-  if (edges.length < 2) return [];
+  if (edges.length < 2 || deviceKeys.length === 0) return [];
   const columns = sql.raw(figures.map(columnOf).join(', '));
   const aggregates = figures.map((figure) => {
     const [type, aggregate] = FIGURES[figure];
@@ -35,9 +35,9 @@ export async function summarise(db, deviceKeys, edges, figures) {
   });
   // `offset 0` keeps each range an index scan of its own, whatever the planner's statistics say.
   const stored = cover(edges).map(
-    ({ froms, tos }, level) => sql`
+    ({ span, froms, tos }) => sql`
       select found.* from unnest(${froms}::int[], ${tos}::int[]) as range (first, last), lateral (
-        select minute, ${columns} from ${sql.raw(`rollups_${SPANS[level]}`)}
+        select minute, ${columns} from ${sql.raw(`rollups_${span}`)}
         where device_key = device.key and minute >= range.first and minute < range.last offset 0
       ) as found`,
   );
