@@ -133,17 +133,21 @@ test(
     const rows = page.getByTestId('event');
     const [seen, days] = [new Set(), new Set()];
     let mounted;
-    while (!seen.has(500)) {
+    let reached = 379;
+    while (reached < 500) {
       const texts = await rows.allInnerTexts();
       mounted = texts.map((text) => Number(/from (\d+)/.exec(text)?.[1])).filter(Boolean);
       assert.equal(new Set(mounted).size, mounted.length, 'No event is shown twice');
+      assert.deepEqual(mounted, mounted.toSorted(), 'Events are in order');
       for (const fromT of mounted) seen.add(fromT);
       for (const day of await rows.getByRole('heading').allInnerTexts()) days.add(day);
-      await rows.evaluateAll((all) => all.at(-1).scrollIntoView());
+      // Never past a row that has not been seen: the list may mount rows out of order.
+      while (seen.has(reached + 1)) reached += 1;
+      await rows.filter({ hasText: `from ${reached}.` }).evaluate((row) => row.scrollIntoView());
       await page.evaluate(() => new Promise(requestAnimationFrame));
     }
     assert.deepEqual(
-      [...seen],
+      [...seen].sort(),
       Array.from({ length: RESETS + 1 }, (_, n) => 380 + n),
     );
     assert.deepEqual([...days], ['Today', 'Yesterday', 'Mon 8 Jun']);

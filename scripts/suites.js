@@ -19,6 +19,8 @@ export const testsIn = (folder) =>
 async function nodeTests(files, report, databaseUrl = '') {
   const succeeded = await node(
     [
+      // A test's database lives too briefly to repay the optimising of its WebAssembly.
+      '--liftoff-only',
       ...['--test', `--test-concurrency=${AT_ONCE}`, `--test-timeout=${FILE_TIMEOUT_MS}`],
       ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
       ...['--test-reporter=tap', `--test-reporter-destination=${report}`],
