@@ -2,6 +2,7 @@
 // and the session itself are read on every request, so a change takes effect at once.
 import { createHmac } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@conveyor-monitoring/rules/durations';
+import { prepared } from '../db/statements.js';
 import { problems } from '../errors.js';
 import { hashSecret, newSecret } from '../secrets.js';
 
@@ -90,6 +91,7 @@ export async function identifyUser(app, token) {
     .selectAll('users')
     .select(['plants.name as plantName', 'plants.timeZone'])
     .where('sessions.id', '=', sessionId)
+    .modifyFront(prepared)
     .executeTakeFirst();
   if (!found) throw problems.unauthorized();
   if (!found.active) throw problems.deactivated();

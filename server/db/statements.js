@@ -1,10 +1,18 @@
 import { sql } from 'kysely';
 
 /** One number or null of each item, as an array parameter. The driver would quote every element. */
-export const numberArray = (items, valueOf) =>
+export const numberArray = (items, valueOf = (item) => item) =>
   `{${items.map((item) => valueOf(item) ?? 'null').join()}}`;
 
-/** Put first in a statement whose text never changes, has each connection plan it only once. */
-export const prepared = (name) => sql.raw(`/* prepared ${name} */`);
+const MARK = '/* prepared */';
+const names = new Map();
 
-export const preparedName = (text) => /^\/\* prepared (\w+)/.exec(text)?.[1];
+/** Put into a busy statement that has few forms, has each connection parse and plan it only once. */
+export const prepared = sql.raw(MARK);
+
+/** The name under which the driver prepares a marked statement. */
+export function preparedName(text) {
+  if (!text.includes(MARK)) return undefined;
+  if (!names.has(text)) names.set(text, `statement_${names.size}`);
+  return names.get(text);
+}

@@ -1,6 +1,7 @@
 import { id } from '@conveyor-monitoring/rules/inputs/fields';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { prepared } from '../db/statements.js';
 import { problems } from '../errors.js';
 
 export const idParams = z.object({ id });
@@ -24,10 +25,11 @@ export const devicesOf = (db, plantId) => selectDevices(db).where('plantId', '='
 export const locked = (query) => query.orderBy('key').forUpdate('deviceLatest');
 
 /** One of the plant's devices, retired or not. Another plant's is not found. */
-export const findDevice = (db, plantId, deviceId, modify = (query) => query) =>
-  modify(devicesOf(db, plantId).where('id', '=', deviceId)).executeTakeFirstOrThrow(() =>
-    problems.notFound('This device'),
-  );
+export const findDevice = (db, plantId, deviceId) =>
+  devicesOf(db, plantId)
+    .where('id', '=', deviceId)
+    .modifyFront(prepared)
+    .executeTakeFirstOrThrow(() => problems.notFound('This device'));
 
 const names = new Intl.Collator('en', { numeric: true });
 

@@ -58,7 +58,7 @@ export async function saveChanges(db, changes) {
     addSamples(changes.flatMap(({ samples }) => samples)),
     ...(rollups.length > 0 ? [addRollups(rollups)] : []),
   ];
-  const { rows } = await sql`${prepared(`save_${steps.length}`)}
+  const { rows } = await sql`${prepared}
     with ${sql.join(steps)} select coalesce(json_agg(device_key), '[]') as keys from saved
   `.execute(db);
 

@@ -6,7 +6,7 @@ import Big from 'big.js';
 import { sql } from 'kysely';
 
 /** The lengths, in minutes, at which rollups are kept. Each divides the one before. */
-export const SPANS = [60, 15, 1];
+export const SPANS = [180, 60, 15, 1];
 
 export const toThousandths = (value) => Math.round(value * 1000);
 export const fromThousandths = (value) => value / 1000;

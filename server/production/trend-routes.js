@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@conveyor-monitoring/rules/durations
 import { date, instant } from '@conveyor-monitoring/rules/inputs/fields';
 import { periodsDuring, spanOfDates } from '@conveyor-monitoring/rules/periods';
 import { z } from 'zod';
+import { prepared } from '../db/statements.js';
 import { findDevice, idParams } from '../devices/queries.js';
 import { problems } from '../errors.js';
 import { iso } from '../http/instants.js';
@@ -53,6 +54,7 @@ async function alarmsOf(db, { key }, fromMs, toMs) {
     .where((event) => event.between('tsMs', fromMs, toMs))
     .orderBy('tsMs', 'desc')
     .limit(MAX_ALARM_MARKS)
+    .modifyFront(prepared)
     .execute();
   return rows.reverse().map(({ tsMs, detail }) => ({ ts: iso(tsMs), type: detail.type }));
 }

@@ -249,7 +249,7 @@ test('a large report comes whole, or fails whole and is not listed', async (t) =
 
   // The last device's figures cannot be added up, so the fault comes after most rows are written.
   const key = sql`(select key from devices where id = ${last.id})`;
-  await sql`update rollups_60 set tonnes = 'NaN' where device_key = ${key}`.execute(world.db);
+  await sql`update rollups_180 set tonnes = 'NaN' where device_key = ${key}`.execute(world.db);
   t.after(() => void (world.app.log.level = 'warn'));
   world.app.log.level = 'silent';
   for (const format of [undefined, 'csv', 'pdf']) {

@@ -46,7 +46,7 @@ create table samples (
   primary key (device_key, ts_ms)
 );
 
--- One row for each 1, 15 and 60 minutes with data. `minute` is the start, counted from 1970. Each
+-- One row for each 1, 15, 60 and 180 minutes with data. `minute` is the start, from 1970. Each
 -- span has its own table, so that a long report reads few pages.
 create table rollups_1 (
   flow_sum bigint not null,
@@ -70,6 +70,7 @@ create table rollups_1 (
 );
 create table rollups_15 (like rollups_1 including all) with (fillfactor = 90);
 create table rollups_60 (like rollups_1 including all) with (fillfactor = 90);
+create table rollups_180 (like rollups_1 including all) with (fillfactor = 90);
 
 -- Steps that booked tonnes across a silence of over five minutes.
 create table gaps (
