@@ -21,7 +21,9 @@ const SHOTS = {
     scheme: 'dark',
     async reach(phone) {
       await openBelt(phone);
-      await phone.text('Trends').evaluate((title) => title.scrollIntoView());
+      await phone
+        .text('Trends')
+        .evaluate((title) => title.parentElement.parentElement.scrollIntoView());
     },
   },
   approvals: {
