@@ -87,12 +87,13 @@ test('a stopped server and a killed gateway lose no reading', async (t) => {
   await eventually(() => readings.count > stored + 5);
   await address.up();
   await second.says(/Sent \d+ readings from the spool/);
-  const totals = await totalsOf(device);
-  const expected = oneTo(totals.at(-1)).filter((total) => total !== stored + 1);
-  assert.deepEqual(
-    totals.filter((total) => total !== stored + 1),
-    expected,
-  );
+  // The live reading goes first, so the one before it can still be on its way.
+  const newest = (await totalsOf(device)).at(-1);
+  const expected = oneTo(newest).filter((total) => total !== stored + 1);
+  const arrived = async () =>
+    (await totalsOf(device)).filter((total) => total <= newest && total !== stored + 1);
+  await eventually(async () => (await arrived()).length >= expected.length);
+  assert.deepEqual(await arrived(), expected);
 });
 
 test("a long backlog follows the live reading, in batches, on the server's time", async (t) => {
